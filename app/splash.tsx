@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Logo } from '@/components/primitives/logo';
+
+export function Splash(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      className="flex-1 items-center justify-center"
+    >
+      <Logo size={120} />
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ChipProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  /** `radio` where one of a group is picked, `checkbox` where any number are. */
+  role?: 'radio' | 'checkbox';
+  className?: string;
+}
+
+export function Chip({
+  label,
+  selected,
+  onPress,
+  role = 'radio',
+  className = '',
+}: ChipProps): ReactElement {
+  const surface = selected ? 'border-brand bg-brand' : 'border-line bg-card';
+  return (
+    <Touchable
+      label={label}
+      role={role}
+      aria-checked={selected}
+      onPress={onPress}
+      className={`min-h-11 min-w-11 max-w-full items-center justify-center rounded-full border px-4 ${surface} ${className}`}
+    >
+      <Text variant="label" color={selected ? 'on-brand' : 'ink'} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

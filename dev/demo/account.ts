@@ -1,0 +1,1 @@
+export async function seedAccount(_now: Date): Promise<void> {}

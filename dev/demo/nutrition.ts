@@ -1,0 +1,1 @@
+export async function seedNutrition(_now: Date): Promise<void> {}

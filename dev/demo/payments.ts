@@ -1,0 +1,1 @@
+export async function seedPayments(_now: Date): Promise<void> {}

@@ -1,0 +1,1 @@
+export async function seedPrograms(_now: Date): Promise<void> {}

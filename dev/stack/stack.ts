@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import path from 'node:path';
+
+import sirv from 'sirv';
+
+import { exportApp } from '@/scripts/lib/export-app';
+import { type Environment, run } from '@/scripts/lib/run';
+
+import { type EmulatorOptions, startEmulators } from './emulators';
+import type { Ports } from './ports';
+import { LOCAL_APP_ENV, LOOPBACK, serverEnv } from './settings';
+import { startMailbox } from '../mailbox/mailbox';
+
+/** The mailbox and the emulators. */
+export async function startBackEnd(options: EmulatorOptions): Promise<{ stopped: Promise<never> }> {
+  await startMailbox(options.ports);
+  return startEmulators(options);
+}
+
+export function buildWebApp({ folder }: EmulatorOptions, env: Environment = {}): Promise<void> {
+  return exportApp('web', path.join(folder, 'web'), { ...LOCAL_APP_ENV, ...env });
+}
+
+export async function serveWebApp({ folder, ports }: EmulatorOptions): Promise<void> {
+  const files = sirv(path.join(folder, 'web'), { single: true, dev: true, etag: true });
+  await once(createServer(files).listen(ports.app, LOOPBACK), 'listening');
+}
+
+export function loadDemoStudio(ports: Ports): Promise<void> {
+  return run('node', ['--import', 'tsx', 'dev/demo/load.ts'], {
+    env: serverEnv(ports),
+    quiet: true,
+  });
+}

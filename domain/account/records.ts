@@ -1,0 +1,1 @@
+export type AccountCollections = Record<never, never>;

@@ -1,0 +1,2 @@
+export type SignInError =
+  'codeWrong' | 'codeExpired' | 'tooManyTries' | 'tooManyCodes' | 'mailFailed';

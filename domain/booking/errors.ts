@@ -1,0 +1,10 @@
+export type BookingError =
+  | 'noSessionsOrSeats'
+  | 'noSessionsLeft'
+  | 'noPackageForDate'
+  | 'classFull'
+  | 'memberBusy'
+  | 'alreadyBooked'
+  | 'studioClosed'
+  | 'classCancelled'
+  | 'cancellationNowLate';

@@ -1,0 +1,1 @@
+export type NewsCollections = Record<never, never>;

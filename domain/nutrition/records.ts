@@ -1,0 +1,1 @@
+export type NutritionCollections = Record<never, never>;

@@ -1,0 +1,1 @@
+export type ProgramsCollections = Record<never, never>;

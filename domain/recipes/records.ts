@@ -1,0 +1,1 @@
+export type RecipesCollections = Record<never, never>;

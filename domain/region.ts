@@ -1,0 +1,2 @@
+/** Where the Cloud Functions run. Frankfurt is close to Türkiye; keep Firestore there too. */
+export const FUNCTIONS_REGION = 'europe-west3';

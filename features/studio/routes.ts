@@ -1,0 +1,9 @@
+import type { Routes } from '@/services/navigation';
+
+declare module '@/services/navigation' {
+  interface ScreenParams {
+    Member: { memberId: string };
+  }
+}
+
+export const studioRoutes: Routes = {};

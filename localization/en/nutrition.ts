@@ -1,0 +1,3 @@
+export const nutrition = {};
+
+export const nutritionErrors = {};

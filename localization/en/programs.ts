@@ -1,0 +1,3 @@
+export const programs = {};
+
+export const programsErrors = {};

@@ -1,0 +1,3 @@
+export const studio = {};
+
+export const studioErrors = {};

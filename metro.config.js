@@ -1,0 +1,33 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** A setting that names a file puts it in place of the product's module, at build time. */
+const replacements = {
+  '@/services/firebase/backend': process.env.DENGE_BACKEND,
+  '@/services/media/media-store': process.env.DENGE_MEDIA_STORE,
+  '@/services/push/push-service': process.env.DENGE_PUSH_SERVICE,
+};
+
+const config = getDefaultConfig(__dirname);
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const replacement = replacements[name];
+  return context.resolveRequest(
+    context,
+    replacement ? path.resolve(__dirname, replacement) : name,
+    platform,
+  );
+};
+
+// With inline requires a screen's code first runs when the screen is first opened.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  configPath: './tailwind.config.ts',
+  inlineRem: 16,
+});

@@ -1,0 +1,40 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './dev/stack/requirements';
+import { LOOPBACK, serverEnv, TEST_PORTS } from './dev/stack/settings';
+
+Object.assign(process.env, serverEnv(TEST_PORTS));
+
+export default defineConfig({
+  // All tests share one studio, and some erase it.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: `http://${LOOPBACK}:${TEST_PORTS.app}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Istanbul',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-background-networking',
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`,
+      ],
+    },
+  },
+  projects: [
+    { name: 'browser', testDir: 'test/browser', testIgnore: '*.alone.spec.ts' },
+    { name: 'browser-alone', testDir: 'test/browser', testMatch: '*.alone.spec.ts' },
+    { name: 'screens-light-en-390', testDir: 'test/screens' },
+    {
+      name: 'screens-dark-tr-320',
+      testDir: 'test/screens',
+      use: { viewport: { width: 320, height: 640 }, locale: 'tr-TR', colorScheme: 'dark' },
+    },
+  ],
+});

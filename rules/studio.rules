@@ -1,0 +1,3 @@
+match /studioInfo/{id} {
+  allow read: if signedIn();
+}

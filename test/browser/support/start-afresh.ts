@@ -1,0 +1,3 @@
+import { eraseEverything } from '../../support/emulators';
+
+export default eraseEverything;

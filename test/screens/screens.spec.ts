@@ -1,0 +1,56 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { LOGINS } from '@/dev/logins';
+
+import { expect, test } from '../browser/support/test';
+import { partsIn } from '../support/tables';
+
+const TALLEST = 2400;
+
+/** How much of the screen's or the sheet's content is scrolled out of sight. */
+function hiddenHeight() {
+  const scrollers = [...document.querySelectorAll('div')].filter(
+    (element) =>
+      !element.closest('[aria-hidden="true"]') && getComputedStyle(element).overflowY === 'auto',
+  );
+  return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
+}
+
+async function settle(phone) {
+  await phone.loaded();
+  await phone.page.waitForTimeout(250);
+  await phone.page.waitForFunction(() =>
+    [...document.images].every(
+      (image) => image.complete || !image.checkVisibility() || image.y > innerHeight,
+    ),
+  );
+  await phone.page.waitForTimeout(250);
+}
+
+for (const { name, as, path, prepare } of partsIn('test/screens/catalogue').flat()) {
+  test(name, async ({ phone, viewport }, { project }) => {
+    const { page } = phone;
+    if (as) await phone.signIn(typeof as === 'string' ? LOGINS[as] : await as(), path);
+    else await page.goto(path);
+    await prepare?.(phone);
+    await settle(phone);
+
+    const file = `screens/${project.name.replace('screens-', '')}/${name}`;
+    await page.screenshot({ path: `${file}.png` });
+    const hidden = await page.evaluate(hiddenHeight);
+    if (hidden > 40) {
+      await page.setViewportSize({
+        ...viewport,
+        height: Math.min(viewport.height + hidden, TALLEST),
+      });
+      await settle(phone);
+      await page.screenshot({ path: `${file}.whole.png` });
+    }
+
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const serious = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
+    expect(serious).toEqual([]);
+  });
+}

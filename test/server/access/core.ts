@@ -1,0 +1,8 @@
+export default {
+  functions: {
+    api: 'callable',
+    requestSignInCode: 'callable',
+    verifySignInCode: 'callable',
+    sendQueuedMail: 'event',
+  },
+};
