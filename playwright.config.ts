@@ -30,6 +30,7 @@ export default defineConfig({
   projects: [
     { name: 'browser', testDir: 'test/browser', testIgnore: '*.alone.spec.ts' },
     { name: 'browser-alone', testDir: 'test/browser', testMatch: '*.alone.spec.ts' },
+    { name: 'bench', testDir: 'test/bench', timeout: 1_200_000 },
     { name: 'screens-light-en-390', testDir: 'test/screens' },
     {
       name: 'screens-dark-tr-320',

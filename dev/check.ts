@@ -74,6 +74,7 @@ const TASKS: Record<string, () => Promise<unknown>> = {
   },
   browser: () => inBrowser('--project=browser*'),
   screens: () => inBrowser('--project=screens-*'),
+  bench: () => inBrowser('--project=bench'),
   server: () => ensureStack().then(emulatorTests),
   async stack() {
     const { stopped } = await startStack();

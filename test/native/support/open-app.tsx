@@ -27,7 +27,7 @@ export function profile(role = 'member', details = {}) {
   };
 }
 
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 20)));
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
 
 /**
  * Starts the whole app at a link. `records` are Firestore's collections by name; `actions` answer
