@@ -1,1 +1,14 @@
-export type AccountError = never;
+export type AccountError =
+  | 'lastAdmin'
+  | 'birthDateInvalid'
+  | 'healthAnswerMissing'
+  | 'healthNoteMissing'
+  | 'consentMissing'
+  | 'signatureMissing'
+  | 'signatureUnreadable'
+  | 'formsChanged'
+  | 'formsNotSetUp'
+  | 'templateOutdated'
+  | 'templateUnchanged'
+  | 'healthQuestionsMissing'
+  | 'signedFormStays';
