@@ -1,1 +1,8 @@
-export type MediaError = never;
+export type MediaError =
+  | 'fileTooLarge'
+  | 'fileKindRefused'
+  | 'fileMissing'
+  | 'pictureUnreadable'
+  | 'videoUnreadable'
+  | 'pdfUnreadable'
+  | 'uploadUnfinished';
