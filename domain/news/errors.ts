@@ -1,1 +1,9 @@
-export type NewsError = never;
+export type NewsError =
+  | 'surveyClosed'
+  | 'surveyAlreadyAnswered'
+  | 'surveyChanged'
+  | 'surveyLocked'
+  | 'surveyClosesInPast'
+  | 'surveyChoiceMissing'
+  | 'surveyLeftBlank'
+  | 'surveyOptionRepeated';

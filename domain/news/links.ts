@@ -1,0 +1,7 @@
+export function announcementLink(announcementId: string): string {
+  return `/news/${announcementId}`;
+}
+
+export function surveyLink(surveyId: string): string {
+  return `/surveys/${surveyId}`;
+}

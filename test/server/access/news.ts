@@ -1,0 +1,5 @@
+export default {
+  actions: {
+    sendNotification: ['admin'],
+  },
+};
