@@ -1,0 +1,62 @@
+import type { RecipeContent } from '@/domain/recipes/records';
+
+export const DINNER_RECIPES: Record<string, RecipeContent> = {
+  'grilled-salmon': {
+    title: { tr: 'Izgara somon', en: 'Grilled salmon' },
+    servings: 2,
+    minutes: 25,
+    mealTypes: ['dinner'],
+    diets: [],
+    allergens: ['fish', 'gluten'],
+    kcal: 530,
+    proteinG: 34,
+    carbsG: 40,
+    fatG: 27,
+    ingredients: {
+      tr: [
+        '260 g somon fileto',
+        '½ su bardağı pilavlık bulgur',
+        '1 su bardağı sıcak su',
+        '150 g taze fasulye',
+        '½ avokado',
+        '4 çeri domates',
+        '2 tatlı kaşığı zeytinyağı',
+        '1 çay kaşığı tuz',
+        '½ çay kaşığı karabiber',
+        '4 dal maydanoz',
+        '½ limon',
+      ],
+      en: [
+        '260 g salmon fillet',
+        '80 g coarse bulgur',
+        '200 ml hot water',
+        '150 g green beans',
+        '½ avocado',
+        '4 cherry tomatoes',
+        '2 tsp olive oil',
+        '½ tsp salt',
+        '¼ tsp black pepper',
+        '4 sprigs parsley',
+        '½ lemon',
+      ],
+    },
+    steps: {
+      tr: [
+        'Bulguru, sıcak suyu ve tuzun yarısını küçük bir tencereye alın. Kapağı kapalı, kısık ateşte 12 dakika pişirip demlenmeye bırakın.',
+        'Bu sırada fasulyeyi ayıklayın, kaynar suda 7 dakika haşlayıp süzün.',
+        'Döküm ızgara tavasını kızdırın. Somonu porsiyonlara bölüp kurulayın; zeytinyağı, karabiber ve kalan tuzla ovun.',
+        'Somonu derili yüzü alta gelecek şekilde, orta-yüksek ateşte hiç oynatmadan 5 dakika pişirin.',
+        'Çevirin; içi matlaşıp kolayca ayrılana kadar 3 dakika daha pişirin.',
+        'Maydanozu kıyıp bulgura karıştırın. Somonu bulgur, fasulye, dilimlenmiş avokado, domates ve limonla servis edin.',
+      ],
+      en: [
+        'Put the bulgur, hot water and half the salt in a small pan. Cover, cook over a low heat for 12 minutes, then set aside.',
+        'Meanwhile, trim the beans, boil them for 7 minutes and drain.',
+        'Heat a griddle pan. Cut the salmon into portions, pat dry and rub with the oil, pepper and remaining salt.',
+        'Cook the salmon skin side down over a medium-high heat for 5 minutes without moving it.',
+        'Turn it and cook for 3 minutes more, until it is opaque and flakes easily.',
+        'Chop the parsley and fork it through the bulgur. Serve with the salmon, beans, sliced avocado, tomatoes and lemon.',
+      ],
+    },
+  },
+};
