@@ -7,6 +7,7 @@ import { OverlayHost } from '@/components/overlays/overlay-host';
 import { closeOverlays } from '@/components/overlays/overlay-stack';
 import { usePalette } from '@/components/theme';
 import { audienceOf } from '@/domain/user';
+import { NotificationCentre } from '@/features/inbox/notification-centre';
 import { navigationRef } from '@/services/navigation';
 import { useProfile } from '@/services/session/profile';
 
@@ -60,6 +61,7 @@ export function Navigator(): ReactElement {
           ))}
         </Stack.Navigator>
       </OverlayHost>
+      <NotificationCentre />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,4 @@
-import type { PushMessage } from '@/domain/notifications/message';
+import { INBOX_LINK, type PushMessage } from '@/domain/notifications/message';
 import { newId } from '@/services/ids';
 import { notifier } from '@/services/push/notifier';
 import type { PushService } from '@/services/push/push-types';
@@ -19,7 +19,7 @@ export const pushService: PushService = {
   register: () => notifier.ask(),
 
   async send(userId, title, body) {
-    const message: PushMessage = { id: newId(), topic: 'classes', title, body, link: '/inbox' };
+    const message: PushMessage = { id: newId(), topic: 'classes', title, body, link: INBOX_LINK };
     waiting.set(userId, [...(waiting.get(userId) ?? []), message]);
     deliver();
   },

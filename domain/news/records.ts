@@ -13,6 +13,8 @@ export interface Announcement extends Publication {
   body: Localized;
   imageUrl: string | null;
   blurhash: string | null;
+  /** The picture's width over its height, so that a poster is shown whole. */
+  imageRatio: number | null;
 }
 
 /** Says that a user has read an announcement. Its id is `personalId(announcementId, userId)`. */

@@ -6,7 +6,7 @@ import type { Answers, Question, Survey } from './records';
 export const LONGEST_ANSWER = 1000;
 
 export function isOpen(survey: Pick<Survey, 'closesAt'>, now: Date): boolean {
-  return now <= survey.closesAt;
+  return now < survey.closesAt;
 }
 
 export function blankAnswers(questions: readonly Question[]): Answers {

@@ -6,6 +6,9 @@ export type PushMessage = Pick<InboxNotification, 'id' | 'topic' | 'title' | 'bo
 
 export type ScheduledMessage = PushMessage & { at: Date };
 
+/** The link of a message that is about nothing but itself. */
+export const INBOX_LINK = '/inbox';
+
 export function isWanted(
   { topic }: Pick<PushMessage, 'topic'>,
   user: Pick<User, 'pushOptIn' | 'newsOptIn'>,

@@ -1,4 +1,7 @@
+import { MEMBERS, STAFF } from '@/domain/user';
 import type { Routes } from '@/services/navigation';
+
+import { InboxScreen } from './inbox-screen';
 
 declare module '@/services/navigation' {
   interface ScreenParams {
@@ -6,4 +9,6 @@ declare module '@/services/navigation' {
   }
 }
 
-export const inboxRoutes: Routes = {};
+export const inboxRoutes: Routes = {
+  Inbox: { path: 'inbox', access: [...MEMBERS, ...STAFF], screen: () => InboxScreen },
+};

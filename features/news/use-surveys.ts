@@ -5,6 +5,12 @@ import type { Live } from '@/services/live/live';
 import { useCollection } from '@/services/live/use-live';
 import { useProfile } from '@/services/session/profile';
 
+/** Surveys are put to members only; staff find none here. */
+export function useRecentSurveys(): Live<Survey[]> {
+  const isMember = useProfile().role === 'member';
+  return useCollection('surveys', isMember ? { orderBy: ['closesAt', 'desc'], limit: 10 } : null);
+}
+
 export function useOwnResponses(surveyIds: string[]): Live<SurveyResponse[]> {
   const memberId = useProfile().id;
   return useCollection(

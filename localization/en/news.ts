@@ -56,6 +56,7 @@ export const news = {
     question: 'Question {{position}}',
     kind: 'Answer type',
     kinds: { single: 'Single choice', multi: 'Multiple choice', text: 'Text' },
+    options: 'Options',
     option: 'Option {{position}}',
     addOption: 'Add option',
     removeOption: 'Remove option {{position}}',

@@ -63,6 +63,7 @@ export const news: Translation<typeof en.news> = {
     question: '{{position}}. soru',
     kind: 'Yanıt türü',
     kinds: { single: 'Tek seçim', multi: 'Çoklu seçim', text: 'Metin' },
+    options: 'Seçenekler',
     option: '{{position}}. seçenek',
     addOption: 'Seçenek ekle',
     removeOption: '{{position}}. seçeneği kaldır',

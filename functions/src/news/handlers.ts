@@ -1,6 +1,18 @@
 import type { newsContracts } from '@/domain/news/contracts';
 
-import { sendNotification } from './direct-message';
+import { deleteAnnouncement, saveAnnouncement } from './announcements';
+import { markInboxRead, sendNotification } from './inbox';
+import { answerSurvey, tallySurvey } from './responses';
+import { deleteSurvey, saveSurvey } from './surveys';
 import type { Handlers } from '../core/handlers';
 
-export const newsHandlers: Handlers<typeof newsContracts> = { sendNotification };
+export const newsHandlers: Handlers<typeof newsContracts> = {
+  sendNotification,
+  markInboxRead,
+  saveAnnouncement,
+  deleteAnnouncement,
+  saveSurvey,
+  deleteSurvey,
+  tallySurvey,
+  answerSurvey,
+};

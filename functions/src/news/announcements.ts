@@ -1,0 +1,68 @@
+import clamp from 'lodash/clamp';
+import truncate from 'lodash/truncate';
+
+import { tidySpaces } from '@/domain/input/text';
+import { inLanguage } from '@/domain/localized';
+import { studioFolder } from '@/domain/media/paths';
+import { announcementLink } from '@/domain/news/links';
+import type { Announcement } from '@/domain/news/records';
+
+import { broadcast, retract } from './broadcast';
+import { deleteEach } from './each-page';
+import { db } from '../core/firebase';
+import type { Handler } from '../core/handlers';
+import { collection, read } from '../core/store';
+import { keepOnly, readFile, removeFolder, requireFile } from '../media/files';
+
+const IMAGE_RATIO = { tallest: 9 / 16, widest: 3 };
+const EXCERPT = { length: 140, separator: ' ', omission: '…' };
+
+async function describePicture(
+  folder: string,
+  path: string | null,
+): Promise<Pick<Announcement, 'blurhash' | 'imageRatio'>> {
+  if (!path) return { blurhash: null, imageRatio: null };
+  const { blurhash } = await requireFile(folder, path);
+  const { default: sharp } = await import('sharp');
+  const { width, height } = await sharp(await readFile(path)).metadata();
+  return { blurhash, imageRatio: clamp(width / height, IMAGE_RATIO.tallest, IMAGE_RATIO.widest) };
+}
+
+export const saveAnnouncement: Handler<'saveAnnouncement'> = async (draft, { caller, now }) => {
+  const reference = collection('announcements').doc(draft.id);
+  const folder = studioFolder('announcements', draft.id);
+  const picture = await describePicture(folder, draft.imageUrl);
+
+  const { notified } = await db.runTransaction(async (transaction) => {
+    const announcement: Announcement = {
+      publishedAt: now,
+      notified: false,
+      ...(await read(reference, transaction)),
+      ...draft,
+      ...picture,
+    };
+    transaction.set(reference, announcement);
+    return announcement;
+  });
+  await keepOnly(folder, [draft.imageUrl]);
+  if (notified) return;
+
+  await broadcast({
+    about: reference,
+    link: announcementLink(draft.id),
+    isFor: (user) => user.id !== caller.id,
+    text: (language) => ({
+      title: inLanguage(draft.title, language),
+      body: truncate(tidySpaces(inLanguage(draft.body, language)), EXCERPT),
+    }),
+  });
+};
+
+export const deleteAnnouncement: Handler<'deleteAnnouncement'> = async ({ id }) => {
+  await collection('announcements').doc(id).delete();
+  await Promise.all([
+    retract(announcementLink(id)),
+    deleteEach(collection('newsReads').where('announcementId', '==', id)),
+    removeFolder(studioFolder('announcements', id)),
+  ]);
+};
