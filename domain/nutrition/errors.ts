@@ -1,1 +1,2 @@
-export type NutritionError = never;
+export type NutritionError =
+  'mealUnnamed' | 'mealMacrosTooHigh' | 'waterLimitReached' | 'deviceStoreFailed';

@@ -1,16 +1,18 @@
 import sortBy from 'lodash/sortBy';
-import sumBy from 'lodash/sumBy';
 
 import type { Collections } from '@/domain/collections';
 import { STARTING_GOALS } from '@/domain/nutrition/goals';
 import type { Goals, Meal, Nutrients, WaterEntry } from '@/domain/nutrition/records';
 import { totalsOf } from '@/domain/nutrition/totals';
+import { waterTotal } from '@/domain/nutrition/water';
 import type { CalendarDate } from '@/domain/time/calendar-date';
 import { combineLive, type Live, mapLive } from '@/services/live/live';
-import { type Search, withWrites } from '@/services/live/source';
+import { withWrites } from '@/services/live/source';
 import { useCollection, useRecord } from '@/services/live/use-live';
 import { useOutbox } from '@/services/outbox/outbox';
 import { useProfile } from '@/services/session/profile';
+
+import { daySearch } from './day-search';
 
 export interface NutritionDay {
   date: CalendarDate;
@@ -32,12 +34,7 @@ function useEntries<Name extends 'meals' | 'waterEntries'>(
   collection: Name,
   date: CalendarDate,
 ): Live<Collections[Name][]> {
-  const search: Search<'memberId' | 'date'> = {
-    where: [
-      ['memberId', '==', useProfile().id],
-      ['date', '==', date],
-    ],
-  };
+  const search = daySearch(useProfile().id, date);
   const live = useCollection(collection, search);
   const unsent = useOutbox(({ items }) => (live.trouble && !live.data ? items : undefined));
   return unsent ? { ...live, data: withWrites({ collection, ...search }, [], unsent) } : live;
@@ -59,7 +56,7 @@ export function useNutritionDay(date: CalendarDate): Live<NutritionDay> {
       glasses,
       totals,
       kcalLeft: goal.kcal - totals.kcal,
-      waterMl: sumBy(glasses, 'ml'),
+      waterMl: waterTotal(glasses),
     };
   });
 }

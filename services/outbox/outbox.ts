@@ -1,74 +1,96 @@
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import type { CollectionName, Collections } from '@/domain/collections';
 import { Refusal } from '@/domain/refusal';
 
-import { toRefusal } from '../firebase/errors';
-import { commit } from '../firebase/firestore';
-import { rememberWrite } from '../live/cache';
-import { useSession } from '../session/session';
-import { loadValuesUnder, removeValues, saveValue, storageKey } from '../storage';
+import { useConnectivity } from '../connectivity';
+import { Queue, type QueueState } from './queue';
+import { sendAs } from './send';
 import type { OutboxItem, Write } from './write';
+import { rememberWrite } from '../live/cache';
+import { dropKeptPicture } from '../media/kept-pictures';
+import { loadValuesUnder, removeValues, saveValue, storageKey } from '../storage';
 
-/** The signed-in account's writes that the server has not taken yet, oldest first. */
-export const useOutbox = create<{ items: OutboxItem[] }>(() => ({ items: [] }));
+const EMPTY: QueueState = { items: [], storeFailed: false };
 
-let lastSequence = 0;
+/** The signed-in account's queue, for screens. */
+export const useOutbox = create<QueueState>(() => EMPTY);
 
-const keyFor = (accountId: string, item: OutboxItem): string =>
-  storageKey('outbox', accountId, String(item.sequence));
+let current: Queue | undefined;
 
-async function deliver(accountId: string, item: OutboxItem): Promise<void> {
-  try {
-    await commit(item);
-    rememberWrite(item);
-    useOutbox.setState(({ items }) => ({ items: items.filter((other) => other !== item) }));
-    await removeValues([keyFor(accountId, item)]);
-  } catch (error) {
-    const refused = { ...item, refusal: toRefusal(error).code };
-    useOutbox.setState(({ items }) => ({
-      items: items.map((other) => (other === item ? refused : other)),
-    }));
-  }
-}
+// A store that cannot be read is shown through `storeFailed`.
+const flush = (): void => void current?.flush().catch(console.warn);
+useConnectivity.subscribe(flush);
+AppState.addEventListener('change', flush);
 
-export async function openOutbox(accountId: string): Promise<void> {
-  const stored = await loadValuesUnder<OutboxItem>(storageKey('outbox', accountId));
-  const items = stored.flatMap(([, item]) => item ?? []).sort((a, b) => a.sequence - b.sequence);
-  lastSequence = items.at(-1)?.sequence ?? 0;
-  useOutbox.setState({ items });
-  for (const item of items) void deliver(accountId, item);
+export function openOutbox(accountId: string): Promise<void> {
+  const folder = storageKey('outbox', accountId);
+  closeOutbox();
+  current = new Queue({
+    load: async () =>
+      (await loadValuesUnder<OutboxItem[]>(folder)).flatMap(([, lane]) => lane ?? []),
+    store: (key, lane) =>
+      lane.length > 0 ? saveValue(`${folder}/${key}`, lane) : removeValues([`${folder}/${key}`]),
+    canSend: () => useConnectivity.getState().online,
+    send: (item) => sendAs(accountId, item),
+    onDelivered: rememberWrite,
+    onChange: (state) => useOutbox.setState(state),
+  });
+  return current.flush();
 }
 
 export function closeOutbox(): void {
-  useOutbox.setState({ items: [] });
+  current?.close();
+  current = undefined;
+  useOutbox.setState(EMPTY);
 }
 
-/** Resolves once the write is safe on the device; it reaches the server when it can. */
-async function enqueue(write: Write): Promise<void> {
-  const { accountId } = useSession.getState();
-  if (!accountId) throw new Refusal('signedOut');
-  const item = { ...write, sequence: ++lastSequence };
-  await saveValue(keyFor(accountId, item), item);
-  useOutbox.setState(({ items }) => ({ items: [...items, item] }));
-  void deliver(accountId, item);
+function queue(): Queue {
+  if (!current) throw new Refusal('signedOut');
+  return current;
 }
 
-export function saveRecord<Name extends CollectionName>(
+interface WriteOptions extends Pick<Write, 'pictures'> {
+  /** Keeps the write on the device for this long, so that a later one can still take its place. */
+  holdMs?: number;
+}
+
+/** Like the two below, it resolves once the write is safe on the device; it is sent when it can be. */
+export async function saveRecord<Name extends CollectionName>(
   collection: Name,
   { id, ...fields }: Collections[Name],
+  { pictures, holdMs }: WriteOptions = {},
 ): Promise<void> {
-  return enqueue({ kind: 'set', collection, id, fields });
+  await queue().add({ kind: 'set', collection, id, fields, pictures }, holdMs);
 }
 
-export function updateRecord<Name extends CollectionName>(
+export async function updateRecord<Name extends CollectionName>(
   collection: Name,
   id: string,
   fields: Partial<Collections[Name]>,
 ): Promise<void> {
-  return enqueue({ kind: 'update', collection, id, fields });
+  await queue().add({ kind: 'update', collection, id, fields });
 }
 
-export function deleteRecord(collection: CollectionName, id: string): Promise<void> {
-  return enqueue({ kind: 'delete', collection, id });
+export async function deleteRecord(
+  collection: CollectionName,
+  id: string,
+  { pictures, holdMs }: WriteOptions = {},
+): Promise<void> {
+  await queue().add({ kind: 'delete', collection, id, pictures }, holdMs);
+}
+
+export async function retryWrite(item: OutboxItem): Promise<void> {
+  await queue().retry(item);
+}
+
+export async function discardWrite(item: OutboxItem): Promise<void> {
+  await queue().discard(item);
+  await Promise.all((item.pictures ?? []).map(dropKeptPicture));
+}
+
+/** For an account that has been deleted: it will never be back to send what it left. */
+export async function discardAllWrites(): Promise<void> {
+  await Promise.all(useOutbox.getState().items.map(discardWrite));
 }
