@@ -1,1 +1,1 @@
-export type RecipesError = never;
+export type RecipesError = 'recipeLineTooLong' | 'dietContradictsAllergen' | 'cookbookFull';

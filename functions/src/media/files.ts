@@ -127,13 +127,24 @@ export async function removeFile(path: string): Promise<void> {
   await Promise.all((await filesAt(path)).map(erase));
 }
 
-/** Removes every other file under a folder, at any depth. Call it once the record is saved. */
+/** At any depth. */
+export function filesIn(folder: string): Promise<MediaFile[]> {
+  return readAll(collection('mediaFiles').where('folders', 'array-contains', folder));
+}
+
+export async function keepForGood(file: MediaFile): Promise<void> {
+  if (file.complete && file.reviewAt) {
+    await collection('mediaFiles').doc(file.id).update({ reviewAt: null });
+  }
+}
+
+/** Removes every other file under a folder. Call it once the record is saved. */
 export async function keepOnly(
   folder: string,
   paths: readonly (string | null | undefined)[],
 ): Promise<void> {
-  const files = await readAll(collection('mediaFiles').where('folders', 'array-contains', folder));
-  await Promise.all(files.filter((file) => !paths.includes(file.path)).map(erase));
+  const files = await filesIn(folder);
+  await Promise.all(files.map((file) => (paths.includes(file.path) ? keepForGood : erase)(file)));
 }
 
 export function removeFolder(folder: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { placeOf } from '@/domain/media/paths';
 import type { MediaFile } from '@/domain/media/records';
 
-import { erase } from './files';
+import { erase, keepForGood } from './files';
 import { db } from '../core/firebase';
 import { collection, readAll } from '../core/store';
 
@@ -14,8 +14,7 @@ async function isInUse({ path, complete }: MediaFile): Promise<boolean> {
 
 /** Removes uploads whose form was never saved, and writes that were cut short. */
 export async function removeOrphans(now: Date): Promise<void> {
-  const files = collection('mediaFiles');
-  for (const file of await readAll(files.where('reviewAt', '<=', now))) {
-    await ((await isInUse(file)) ? files.doc(file.id).update({ reviewAt: null }) : erase(file));
+  for (const file of await readAll(collection('mediaFiles').where('reviewAt', '<=', now))) {
+    await ((await isInUse(file)) ? keepForGood(file) : erase(file));
   }
 }
