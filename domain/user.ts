@@ -22,6 +22,8 @@ export interface User {
   language: Language;
   /** Prefixes of the name, e-mail and phone, for the staff's search. */
   searchTokens: string[];
+  /** Orders names as the Turkish alphabet does. */
+  sortName: string;
   createdAt: Date;
 }
 

@@ -9,10 +9,11 @@ import {
   optionalReasonSchema,
   reasonSchema,
 } from '../input/schemas';
+import { problem } from '../refusal';
 import type { CalendarDate } from '../time/calendar-date';
 import { ADMINS, ALL_MEMBERS, MEMBERS, STAFF } from '../user';
 import type { BookingError } from './errors';
-import { CLASS_TYPES } from './records';
+import { CLASS_TYPES, LONGEST_CLASS_MINUTES } from './records';
 
 export const requestNoteSchema = z.string().trim().max(300);
 
@@ -22,19 +23,35 @@ export const classDetailsSchema = z.object({
   instructorId: idSchema,
   date: calendarDateSchema,
   time: clockTimeSchema,
-  durationMin: z.int().min(15).max(240),
+  durationMin: z.int().min(15).max(LONGEST_CLASS_MINUTES),
   capacity: z.int().min(1).max(50),
 });
+
+const workingHoursSchema = z
+  .array(
+    z
+      .object({ weekday: z.int().min(1).max(7), from: clockTimeSchema, until: clockTimeSchema })
+      .refine(({ from, until }) => from < until, problem('endsBeforeStart', ['until'])),
+  )
+  .max(28)
+  .superRefine((periods, context) => {
+    periods.forEach(({ weekday, from, until }, index) => {
+      const earlier = periods.slice(0, index);
+      if (
+        earlier.some(
+          (other) => other.weekday === weekday && other.from < until && from < other.until,
+        )
+      ) {
+        context.addIssue({ code: 'custom', ...problem('hoursOverlap', [index, 'from']) });
+      }
+    });
+  });
 
 export const availabilitySchema = z.object({
   instructorId: idSchema,
   privateType: z.enum(CLASS_TYPES),
   privateMinutes: z.int().min(20).max(120),
-  workingHours: z
-    .array(
-      z.object({ weekday: z.int().min(1).max(7), from: clockTimeSchema, until: clockTimeSchema }),
-    )
-    .max(28),
+  workingHours: workingHoursSchema,
   daysOff: z.array(calendarDateSchema).max(200),
 });
 
@@ -102,7 +119,7 @@ export const bookingContracts = {
   /** The studio takes a member out of a class, which always returns the session. */
   removeBooking: command(ADMINS, z.object({ bookingId: idSchema, reason: optionalReasonSchema })),
   previewWeeklyBooking: returning<PlannedDate[]>()(ADMINS, z.object(seat)),
-  bookWeekly: returning<PlannedDate[]>()(ADMINS, z.object({ weeklyBookingId: idSchema, ...seat })),
+  bookWeekly: command(ADMINS, z.object({ weeklyBookingId: idSchema, ...seat })),
   endWeeklyBooking: command(ADMINS, z.object({ weeklyBookingId: idSchema })),
   waiveCharge: command(ADMINS, z.object({ bookingId: idSchema, reason: reasonSchema })),
   /** `delta` is added to the sessions used. */
@@ -121,3 +138,7 @@ export const bookingContracts = {
     z.object({ fromInstructorId: idSchema, toInstructorId: idSchema }),
   ),
 };
+
+export type BookingInput<Name extends keyof typeof bookingContracts> = z.output<
+  (typeof bookingContracts)[Name]['input']
+>;

@@ -5,6 +5,8 @@ import type { Role } from '../user';
 export const CLASS_TYPES = ['pilates', 'yoga', 'reformer', 'other'] as const;
 export type ClassType = (typeof CLASS_TYPES)[number];
 
+export const LONGEST_CLASS_MINUTES = 240;
+
 export interface WorkingPeriod {
   /** 1 for Monday to 7 for Sunday. */
   weekday: number;
@@ -82,7 +84,6 @@ export interface AppointmentRequest extends ClassFacts {
 export interface WeeklyBooking {
   id: string;
   memberId: string;
-  seriesId: string;
   title: string;
   weekday: number;
   time: ClockTime;
@@ -103,6 +104,8 @@ export interface Package {
   name: string;
   totalSessions: number;
   usedSessions: number;
+  /** The total less the used, stored only so that it can be searched for. */
+  remainingSessions: number;
   startDate: CalendarDate;
   endDate: CalendarDate;
   /** In kuruş. */

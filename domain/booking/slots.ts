@@ -25,13 +25,12 @@ interface SlotSearch {
   date: CalendarDate;
   /** Whatever a slot must not overlap. */
   busy: readonly TimeSpan[];
-  closedDates: readonly CalendarDate[];
   now: Date;
 }
 
 /** When a private session could start. Slots sit on half hours: a 50-minute one comes hourly. */
-export function freeSlots({ instructor, date, busy, closedDates, now }: SlotSearch): Date[] {
-  if (closedDates.includes(date) || instructor.daysOff.includes(date)) return [];
+export function freeSlots({ instructor, date, busy, now }: SlotSearch): Date[] {
+  if (instructor.daysOff.includes(date)) return [];
   const durationMin = instructor.privateMinutes;
   const stepMs = Math.ceil(durationMin / GRID_MINUTES) * GRID_MINUTES * MINUTE_MS;
 

@@ -18,7 +18,7 @@ import { programsHandlers } from './programs/handlers';
 import { recipesHandlers } from './recipes/handlers';
 import { studioHandlers } from './studio/handlers';
 
-const handlers: Partial<Handlers<typeof contracts>> = {
+const handlers: Handlers<typeof contracts> = {
   ...accountHandlers,
   ...bookingHandlers,
   ...mediaHandlers,

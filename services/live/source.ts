@@ -1,14 +1,13 @@
 import orderBy from 'lodash/orderBy';
 
 import type { CollectionName } from '@/domain/collections';
+import { type Filter, passes } from '@/domain/filters';
 import type { Identified } from '@/domain/stored-record';
 
 import type { Write } from '../outbox/write';
 
-type Operator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains';
-
 export interface Search<Field extends string = string> {
-  where?: [Field, Operator, unknown][];
+  where?: Filter<Field>[];
   orderBy?: [Field, 'asc' | 'desc'];
   limit?: number;
 }
@@ -19,26 +18,11 @@ export interface Source extends Search {
   id?: string;
 }
 
-const plain = (value: unknown): unknown => (value instanceof Date ? value.getTime() : value);
-
-const TESTS: Record<Operator, (value: never, wanted: never) => boolean> = {
-  '==': (value: unknown, wanted: unknown) => value === wanted,
-  '<': (value: number, wanted: number) => value < wanted,
-  '<=': (value: number, wanted: number) => value <= wanted,
-  '>': (value: number, wanted: number) => value > wanted,
-  '>=': (value: number, wanted: number) => value >= wanted,
-  in: (value: unknown, wanted: unknown[]) => wanted.includes(value),
-  'array-contains': (value: unknown[], wanted: unknown) => value.includes(wanted),
-};
-
 /** What Firestore would answer if these were all the records of the collection. */
 export function select<T extends Identified>(source: Source, records: T[]): T[] {
   const found = records.filter(
     (record) =>
-      (source.id === undefined || record.id === source.id) &&
-      (source.where ?? []).every(([field, operator, wanted]) =>
-        TESTS[operator](plain(record[field as keyof T]) as never, plain(wanted) as never),
-      ),
+      (source.id === undefined || record.id === source.id) && passes(record, source.where ?? []),
   );
   const [field, direction] = source.orderBy ?? ['id', 'asc'];
   return orderBy(found, [field, 'id'], [direction, direction]).slice(0, source.limit);

@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -5,13 +6,26 @@ import type { CollectionName, Collections } from '@/domain/collections';
 import type { Identified } from '@/domain/stored-record';
 
 import { useOnline } from '../connectivity';
-import { keyOf, useCache } from './cache';
+import { type CacheEntry, keyOf, useCache } from './cache';
 import { type Live, mapLive } from './live';
 import { type Search, type Source, withWrites } from './source';
 import { useTroubles, watch } from './subscriptions';
 import { useOutbox } from '../outbox/outbox';
 
 const NONE: Identified[] = [];
+
+/** A record seen in a list opens at once from that list's entry, offline too. */
+function searchHolding(
+  entries: Record<string, CacheEntry>,
+  wanted: Source | null,
+): CacheEntry | undefined {
+  if (wanted?.id === undefined) return undefined;
+  const holding = Object.values(entries).filter(
+    ({ source, records }) =>
+      source.collection === wanted.collection && records.some(({ id }) => id === wanted.id),
+  );
+  return maxBy(holding, 'updatedAt');
+}
 
 function useSource<T extends Identified>(asked: Source | null): Live<T[]> {
   const key = asked ? keyOf(asked) : '';
@@ -21,7 +35,7 @@ function useSource<T extends Identified>(asked: Source | null): Live<T[]> {
 
   const online = useOnline();
   const trouble = useTroubles((troubles) => troubles[key]);
-  const entry = useCache((entries) => entries[key]);
+  const entry = useCache((entries) => entries[key] ?? searchHolding(entries, source));
   const unsent = useOutbox(
     useShallow(({ items }) => items.filter((item) => item.collection === source?.collection)),
   );
@@ -56,5 +70,5 @@ export function useRecord<Name extends CollectionName>(
   id: string | null | undefined,
 ): Live<Collections[Name] | null> {
   const found = useSource<Collections[Name]>(id ? { collection, id } : null);
-  return mapLive(found, ([record]) => record ?? null);
+  return mapLive(found, (records) => records.find((record) => record.id === id) ?? null);
 }

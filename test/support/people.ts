@@ -39,6 +39,8 @@ export async function addPackage(member, details = {}) {
     createdAt: new Date(),
     ...details,
   };
-  await writeAll('packages', [sold]);
+  await writeAll('packages', [
+    { ...sold, remainingSessions: sold.totalSessions - sold.usedSessions },
+  ]);
   return sold;
 }

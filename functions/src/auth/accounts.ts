@@ -1,4 +1,5 @@
 import { searchTokensFor } from '@/domain/input/search-tokens';
+import { sortNameFor } from '@/domain/input/sort-name';
 import type { User } from '@/domain/user';
 
 import { auth, db } from '../core/firebase';
@@ -20,6 +21,7 @@ export function newProfile(id: string, details: NewAccount): User {
     id,
     name,
     phone,
+    sortName: sortNameFor({ name, email }),
     searchTokens: searchTokensFor({ name, phone, email }),
   };
 }

@@ -1,0 +1,27 @@
+import type { AppointmentRequest, Booking, ClassSession } from './records';
+
+export const MOST_PENDING_REQUESTS = 8;
+
+export type RequestState = AppointmentRequest['status'] | 'expired';
+
+/** A pending request whose time has passed is expired; storage never says so. */
+export function requestState(
+  request: Pick<AppointmentRequest, 'status' | 'preferredStart'>,
+  now: Date,
+): RequestState {
+  return request.status === 'pending' && request.preferredStart <= now ? 'expired' : request.status;
+}
+
+export function holdsSeat(booking: Booking): boolean {
+  return booking.status !== 'cancelled';
+}
+
+export function seatsLeft(session: ClassSession): number {
+  return session.capacity - session.seatsTaken;
+}
+
+/** Counted from 1. Undefined while there are seats enough for this request and all before it. */
+export function placeInLine(session: ClassSession, requestId: string): number | undefined {
+  const place = session.line.indexOf(requestId) + 1;
+  return place > seatsLeft(session) ? place : undefined;
+}
