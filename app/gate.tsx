@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 
-import { Loaded } from '@/components/patterns/loaded';
+import { NotLoaded } from '@/components/patterns/loaded';
 import { Page } from '@/components/patterns/page';
 import { useOnline } from '@/services/connectivity';
 import { retryReads } from '@/services/live/retry';
@@ -48,7 +48,7 @@ export function Gate({ accountId }: { accountId: string }): ReactElement {
   if (!live.trouble) return <Splash />;
   return (
     <Page>
-      <Loaded live={live}>{() => null}</Loaded>
+      <NotLoaded live={live} />
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { runClock } from '@/services/clock';
 import { restoreCache, useCache } from '@/services/live/cache';
 import { closeSubscriptions } from '@/services/live/subscriptions';
+import '@/services/media/private-files';
 import { closeOutbox, openOutbox } from '@/services/outbox/outbox';
 
 import { Gate } from './gate';

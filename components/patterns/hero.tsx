@@ -2,7 +2,18 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from '../primitives/text';
 import { usePalette } from '../theme';
+
+export function HeroTag({ label }: { label: string }): ReactElement {
+  return (
+    <View className="shrink rounded-full bg-hero-shade px-2.5 py-1">
+      <Text variant="micro" color="on-hero">
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 /** The deep green feature card. Text on it takes the colour `on-hero`. */
 export function Hero({ children }: PropsWithChildren): ReactElement {

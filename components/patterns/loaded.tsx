@@ -39,7 +39,8 @@ export function Freshness({
   );
 }
 
-function NotLoaded({
+/** In place of data that is not there: a skeleton, or why it did not come. */
+export function NotLoaded({
   live: { trouble },
   skeleton,
 }: Pick<LoadedProps<unknown>, 'live' | 'skeleton'>): ReactElement {

@@ -21,7 +21,10 @@ export function useReveal(): Reveal {
 }
 
 /** The scrolling body of a screen or a sheet, with the gutter and the gap between its children. */
-export function ScrollArea({ children }: PropsWithChildren): ReactElement {
+export function ScrollArea({
+  locked = false,
+  children,
+}: PropsWithChildren<{ locked?: boolean }>): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
@@ -39,6 +42,7 @@ export function ScrollArea({ children }: PropsWithChildren): ReactElement {
     <ScrollView
       ref={scroller}
       tabIndex={0}
+      scrollEnabled={!locked}
       keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
       scrollEventThrottle={100}

@@ -1,4 +1,8 @@
+import { ALL_MEMBERS } from '@/domain/user';
 import type { Routes } from '@/services/navigation';
+
+import { ClassDetailScreen } from './detail/class-detail-screen';
+import { SessionHistoryScreen } from './history/session-history-screen';
 
 declare module '@/services/navigation' {
   interface ScreenParams {
@@ -7,4 +11,8 @@ declare module '@/services/navigation' {
   }
 }
 
-export const bookingRoutes: Routes = {};
+/** Both open from Membership, so a member with forms to sign can still cancel a booking. */
+export const bookingRoutes: Routes = {
+  ClassDetail: { path: 'classes/:classId', access: ALL_MEMBERS, screen: () => ClassDetailScreen },
+  SessionHistory: { path: 'sessions', access: ALL_MEMBERS, screen: () => SessionHistoryScreen },
+};

@@ -1,1 +1,17 @@
-export const home = {};
+export const home = {
+  morning: 'Good morning, {{name}}',
+  afternoon: 'Good afternoon, {{name}}',
+  evening: 'Good evening, {{name}}',
+  nextClass: 'Next class · {{when}}',
+  underWay: 'Under way',
+  noClass: 'No class booked',
+  noClassHint: 'Pick a time, and your instructor will confirm it.',
+  waitingHint: 'Your request for {{when}} is waiting for an answer.',
+  sessionsLeft_one: 'session left',
+  sessionsLeft_other: 'sessions left',
+  noneLeft: 'You have no sessions left. Contact the studio for a new package.',
+  fewLeft_one: 'Only 1 session left. Ask the studio about your next package.',
+  fewLeft_other: 'Only {{count}} sessions left. Ask the studio about your next package.',
+  expiring_one: '1 session expires after {{date}}.',
+  expiring_other: '{{count}} sessions expire after {{date}}.',
+};
