@@ -1,23 +1,20 @@
 import clamp from 'lodash/clamp';
-import truncate from 'lodash/truncate';
 
-import { tidySpaces } from '@/domain/input/text';
-import { inLanguage } from '@/domain/localized';
 import { studioFolder } from '@/domain/media/paths';
 import { announcementLink } from '@/domain/news/links';
 import type { Announcement } from '@/domain/news/records';
 
 import { broadcast, retract } from './broadcast';
 import { deleteEach } from './each-page';
+import { announcementMessage } from './messages';
 import { db } from '../core/firebase';
 import type { Handler } from '../core/handlers';
 import { collection, read } from '../core/store';
 import { keepOnly, readFile, removeFolder, requireFile } from '../media/files';
 
 const IMAGE_RATIO = { tallest: 9 / 16, widest: 3 };
-const EXCERPT = { length: 140, separator: ' ', omission: '…' };
 
-async function describePicture(
+export async function describePicture(
   folder: string,
   path: string | null,
 ): Promise<Pick<Announcement, 'blurhash' | 'imageRatio'>> {
@@ -47,15 +44,7 @@ export const saveAnnouncement: Handler<'saveAnnouncement'> = async (draft, { cal
   await keepOnly(folder, [draft.imageUrl]);
   if (notified) return;
 
-  await broadcast({
-    about: reference,
-    link: announcementLink(draft.id),
-    isFor: (user) => user.id !== caller.id,
-    text: (language) => ({
-      title: inLanguage(draft.title, language),
-      body: truncate(tidySpaces(inLanguage(draft.body, language)), EXCERPT),
-    }),
-  });
+  await broadcast(reference, announcementMessage(draft), (user) => user.id !== caller.id);
 };
 
 export const deleteAnnouncement: Handler<'deleteAnnouncement'> = async ({ id }) => {

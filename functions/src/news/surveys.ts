@@ -1,6 +1,5 @@
 import isEqual from 'lodash/isEqual';
 
-import { inLanguage, type Localized } from '@/domain/localized';
 import { closingOf, newSurveySchema } from '@/domain/news/drafts';
 import { surveyLink } from '@/domain/news/links';
 import type { Survey } from '@/domain/news/records';
@@ -9,15 +8,11 @@ import { Refusal } from '@/domain/refusal';
 
 import { broadcast, retract } from './broadcast';
 import { deleteEach } from './each-page';
+import { surveyMessage } from './messages';
 import { parseInput } from '../core/callable';
 import { db } from '../core/firebase';
 import type { Handler } from '../core/handlers';
 import { collection, read } from '../core/store';
-
-const INVITATION: Localized = {
-  en: 'A new survey: the studio would like to hear what you think.',
-  tr: 'Yeni anket: stüdyo görüşlerinizi duymak istiyor.',
-};
 
 export const saveSurvey: Handler<'saveSurvey'> = async (draft, { now }) => {
   const { id, title, questions } = draft;
@@ -45,12 +40,7 @@ export const saveSurvey: Handler<'saveSurvey'> = async (draft, { now }) => {
   });
   if (saved.notified || !isOpen(saved, now)) return;
 
-  await broadcast({
-    about: reference,
-    link: surveyLink(id),
-    isFor: (user) => user.role === 'member',
-    text: (language) => ({ title: inLanguage(title, language), body: INVITATION[language] }),
-  });
+  await broadcast(reference, surveyMessage(saved), (user) => user.role === 'member');
 };
 
 export const deleteSurvey: Handler<'deleteSurvey'> = async ({ id }) => {
