@@ -11,4 +11,5 @@ export type AccountError =
   | 'templateOutdated'
   | 'templateUnchanged'
   | 'healthQuestionsMissing'
+  | 'noDocumentViewer'
   | 'signedFormStays';

@@ -51,7 +51,13 @@ export interface FormSubmission {
   signedAt: Date;
 }
 
+/** One for each version of a form, so that signing it twice files it once. */
+export function submissionId(userId: string, type: FormType, version: number): string {
+  return `${userId}-${type}-${version}`;
+}
+
 export const UPLOADED_KINDS = ['invoice', 'other'] as const;
+export const FILE_KINDS = ['pdf', 'picture'] as const;
 
 export interface MemberDocument {
   /** A signed form's document has the id of its submission. */
@@ -59,7 +65,7 @@ export interface MemberDocument {
   memberId: string;
   title: string;
   fileUrl: string;
-  contentType: string;
+  fileKind: (typeof FILE_KINDS)[number];
   kind: 'form' | (typeof UPLOADED_KINDS)[number];
   /** Which form this is, so that each reader sees its name in their own language. */
   form: { type: FormType; version: number } | null;

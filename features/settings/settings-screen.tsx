@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RefusedWrites } from '@/components/outbox/refused-writes';
 import { confirm } from '@/components/overlays/dialog';
 import { Row, RowGroup } from '@/components/patterns/rows';
 import { Screen } from '@/components/patterns/screen';
@@ -16,6 +17,8 @@ import { useProfile } from '@/services/session/profile';
 import { signOut } from '@/services/session/session';
 
 import { AppearanceRows } from './appearance-rows';
+import { DataRows } from './data-rows';
+import { NotificationRows } from './notification-rows';
 import { ProfileCard } from './profile-card';
 
 function TeachingRows(): ReactElement | null {
@@ -62,9 +65,12 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   return (
     <Screen title={t('common:tabs.Settings')}>
+      <RefusedWrites />
       <ProfileCard />
       <TeachingRows />
+      <NotificationRows />
       <AppearanceRows />
+      <DataRows />
       <SignOutButton />
       <Text variant="caption" color="muted" className="text-center">
         {t('settings.version', { version: Constants.expoConfig?.version })}

@@ -12,12 +12,14 @@ import { setPreferences, usePreferences } from '@/services/preferences';
 
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
+import { NoticeSheet } from '../registration/notice-sheet';
 
 export function SignInScreen({ onCodeSent }: { onCodeSent: () => void }): ReactElement {
   const { t } = useTranslation('signIn');
   const offered = otherLanguage(usePreferences((preferences) => preferences.language));
   const [email, setEmail] = useState('');
   const [awaitingCode, setAwaitingCode] = useState(false);
+  const [readingNotice, setReadingNotice] = useState(false);
 
   const codeSent = (address: string): void => {
     setEmail(address);
@@ -48,11 +50,18 @@ export function SignInScreen({ onCodeSent }: { onCodeSent: () => void }): ReactE
           <Button
             compact
             variant="link"
+            label={t('notice')}
+            onPress={() => setReadingNotice(true)}
+          />
+          <Button
+            compact
+            variant="link"
             label={LANGUAGE_NAMES[offered]}
             onPress={() => setPreferences({ language: offered })}
           />
         </View>
       </ScrollArea>
+      {readingNotice && <NoticeSheet onClose={() => setReadingNotice(false)} />}
     </Page>
   );
 }
