@@ -5,7 +5,7 @@ import { Page } from '@/components/patterns/page';
 import { useOnline } from '@/services/connectivity';
 import { retryReads } from '@/services/live/retry';
 import { useRecord } from '@/services/live/use-live';
-import { updateRecord } from '@/services/outbox/outbox';
+import { discardAllWrites, updateRecord } from '@/services/outbox/outbox';
 import { usePreferences } from '@/services/preferences';
 import { ProfileContext } from '@/services/session/profile';
 import { refreshRoleClaim, signOut } from '@/services/session/session';
@@ -23,7 +23,7 @@ export function Gate({ accountId }: { accountId: string }): ReactElement {
   const language = usePreferences((preferences) => preferences.language);
 
   useEffect(() => {
-    if (deleted) void signOut();
+    if (deleted) void discardAllWrites().finally(signOut);
   }, [deleted]);
 
   useEffect(() => {

@@ -5,9 +5,10 @@ import { type BoundFieldProps, Field } from './field';
 import { MomentPicker } from './moment-picker';
 import type { MomentPickerProps } from './moment-picker-props';
 
-/** A picked date or time of day. */
+/** A picked date or time of day. A `bare` one keeps its label for screen readers alone. */
 export function MomentField<Values extends FieldValues>(
-  props: BoundFieldProps<Values> & Pick<MomentPickerProps, 'mode' | 'min' | 'max'>,
+  props: BoundFieldProps<Values> &
+    Pick<MomentPickerProps, 'mode' | 'min' | 'max'> & { bare?: boolean },
 ): ReactElement {
   const {
     field: { ref, value, onChange },
@@ -16,7 +17,7 @@ export function MomentField<Values extends FieldValues>(
   return (
     <Field
       ref={ref}
-      label={props.label}
+      label={props.bare ? undefined : props.label}
       hint={props.hint}
       error={error?.message}
       className={props.className}

@@ -10,7 +10,8 @@ import { Touchable } from '../primitives/touchable';
 interface WeekStripProps {
   /** Any day of the week to show. */
   week: CalendarDate;
-  selected: CalendarDate | undefined;
+  /** A list where any number of days can be picked. */
+  selected: CalendarDate | CalendarDate[] | undefined;
   today: CalendarDate;
   /** Days that get a dot. */
   busyDates?: readonly CalendarDate[];
@@ -27,14 +28,15 @@ export function WeekStrip({
   onSelect,
 }: WeekStripProps): ReactElement {
   const format = useFormat();
+  const multiple = Array.isArray(selected);
   return (
     <View
-      role="radiogroup"
+      role={multiple ? 'group' : 'radiogroup'}
       aria-label={format.week(week)}
       className="flex-row rounded-[36px] border border-line bg-card p-1.5"
     >
       {weekOf(week).map((date) => {
-        const isSelected = date === selected;
+        const isSelected = multiple ? selected.includes(date) : date === selected;
         const disabled = isDisabled?.(date) ?? false;
         const color = isSelected ? 'on-brand' : date === today ? 'brand' : 'ink';
         const dot = isSelected ? 'bg-on-brand' : 'bg-brand';
@@ -42,7 +44,7 @@ export function WeekStrip({
           <Touchable
             key={date}
             label={format.date(date, 'weekdayDayMonth')}
-            role="radio"
+            role={multiple ? 'checkbox' : 'radio'}
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onSelect(date)}

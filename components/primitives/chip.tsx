@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+const SELECTED = { brand: 'border-brand bg-brand', danger: 'border-danger bg-danger' };
+
 interface ChipProps {
   label: string;
   selected: boolean;
   onPress: () => void;
   /** `radio` where one of a group is picked, `checkbox` where any number are. */
   role?: 'radio' | 'checkbox';
+  tone?: keyof typeof SELECTED;
   className?: string;
 }
 
@@ -17,9 +20,10 @@ export function Chip({
   selected,
   onPress,
   role = 'radio',
+  tone = 'brand',
   className = '',
 }: ChipProps): ReactElement {
-  const surface = selected ? 'border-brand bg-brand' : 'border-line bg-card';
+  const surface = selected ? SELECTED[tone] : 'border-line bg-card';
   return (
     <Touchable
       label={label}

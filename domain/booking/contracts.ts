@@ -47,10 +47,12 @@ const workingHoursSchema = z
     });
   });
 
+export const PRIVATE_MINUTES = { min: 20, max: 120 };
+
 export const availabilitySchema = z.object({
   instructorId: idSchema,
   privateType: z.enum(CLASS_TYPES),
-  privateMinutes: z.int().min(20).max(120),
+  privateMinutes: z.int().min(PRIVATE_MINUTES.min).max(PRIVATE_MINUTES.max),
   workingHours: workingHoursSchema,
   daysOff: z.array(calendarDateSchema).max(200),
 });

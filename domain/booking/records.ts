@@ -84,9 +84,7 @@ export interface AppointmentRequest extends ClassFacts {
 export interface WeeklyBooking {
   id: string;
   memberId: string;
-  title: string;
-  weekday: number;
-  time: ClockTime;
+  lastClassId: string;
   lastDate: CalendarDate;
   active: boolean;
 }

@@ -1,3 +1,5 @@
+import { studioDate } from '../time/studio-time';
+import type { User } from '../user';
 import type { AppointmentRequest, Booking, ClassSession } from './records';
 
 export const MOST_PENDING_REQUESTS = 8;
@@ -24,4 +26,20 @@ export function seatsLeft(session: ClassSession): number {
 export function placeInLine(session: ClassSession, requestId: string): number | undefined {
   const place = session.line.indexOf(requestId) + 1;
   return place > seatsLeft(session) ? place : undefined;
+}
+
+export function canBeWaived({ charged, status }: Booking): boolean {
+  return charged && (status === 'cancelled' || status === 'absent');
+}
+
+/** From the day of the class on, so that those who come early can be ticked off. */
+export function attendanceIsOpen({ startsAt }: { startsAt: Date }, now: Date): boolean {
+  return studioDate(startsAt) <= studioDate(now);
+}
+
+export function mayManage(
+  user: Pick<User, 'id' | 'role'>,
+  { instructorId }: { instructorId: string },
+): boolean {
+  return user.role === 'admin' || user.id === instructorId;
 }

@@ -1,10 +1,9 @@
-import { mdiCalendarSearch, mdiDoorClosedLock } from '@mdi/js';
+import { mdiCalendarSearch } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/patterns/empty-state';
-import { Notice } from '@/components/patterns/notice';
 import type { BadgeProps } from '@/components/primitives/badge';
 import type { ClassSession } from '@/domain/booking/records';
 import { holdsSeat } from '@/domain/booking/states';
@@ -13,6 +12,7 @@ import { mapLive } from '@/services/live/live';
 
 import { AgendaCard } from './agenda-card';
 import { type ClassFilter, ClassFilters, matchesFilter } from './class-filters';
+import { ClosedNotice } from './closed-notice';
 import { usePendingRequests, useWeekBookings } from './use-bookings';
 import { useClassWords } from './use-class-words';
 import { useClosures, useWeekClasses } from './use-timetable';
@@ -55,15 +55,7 @@ export function Timetable({ day }: { day: DayChoice }): ReactElement {
         )}
         noteFor={(date) => {
           const closure = closures?.find((closed) => closed.date === date);
-          return (
-            closure && (
-              <Notice
-                icon={mdiDoorClosedLock}
-                tone="amber"
-                message={t('calendar.closed', { reason: closure.reason })}
-              />
-            )
-          );
+          return closure && <ClosedNotice closure={closure} />;
         }}
         empty={
           <EmptyState

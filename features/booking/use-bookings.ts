@@ -3,6 +3,7 @@ import { type CalendarDate } from '@/domain/time/calendar-date';
 import { studioInstant } from '@/domain/time/studio-time';
 import { useNow, useStudioToday } from '@/services/clock';
 import { type Live, mapLive } from '@/services/live/live';
+import type { Search } from '@/services/live/source';
 import { useCollection } from '@/services/live/use-live';
 import { type Pages, usePages } from '@/services/live/use-pages';
 import { useProfile } from '@/services/session/profile';
@@ -13,16 +14,23 @@ const UPCOMING = 7;
 const RECENT = 6;
 
 /** The member's next few booked classes, soonest first. One earlier today may still be among them. */
-export function useUpcomingBookings(): Pages<Booking> {
-  return usePages('bookings', {
+export function upcomingSearch(
+  memberId: string,
+  today: CalendarDate,
+): Required<Search<keyof Booking>> {
+  return {
     where: [
-      ['memberId', '==', useProfile().id],
+      ['memberId', '==', memberId],
       ['status', '==', 'booked'],
-      ['startsAt', '>=', studioInstant(useStudioToday())],
+      ['startsAt', '>=', studioInstant(today)],
     ],
     orderBy: ['startsAt', 'asc'],
     limit: UPCOMING,
-  });
+  };
+}
+
+export function useUpcomingBookings(): Pages<Booking> {
+  return usePages('bookings', upcomingSearch(useProfile().id, useStudioToday()));
 }
 
 export function useWeekBookings(anyDay: CalendarDate): Live<Booking[]> {

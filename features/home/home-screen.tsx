@@ -5,6 +5,7 @@ import { Loaded } from '@/components/patterns/loaded';
 import { Screen } from '@/components/patterns/screen';
 import { combineLive } from '@/services/live/live';
 
+import { RecipeOfTheDay } from '../recipes/recipe-of-the-day';
 import { Greeting } from './greeting';
 import { NextClassCard } from './next-class-card';
 import { SessionsTile, SessionsWarning } from './sessions-summary';
@@ -33,6 +34,7 @@ export function HomeScreen(): ReactElement {
         )}
       </Loaded>
       <LatestNewsCard />
+      <RecipeOfTheDay />
       <StudioContact />
     </Screen>
   );

@@ -1,12 +1,11 @@
 import { Refusal } from '../../refusal';
-import { studioDate } from '../../time/studio-time';
 import type { BookingInput } from '../contracts';
 import type { Booking } from '../records';
 import { cancelsForFree } from '../sessions';
 import type { Desk, Person } from './desk';
 import { returnSession } from './ledger';
 import { pendingRequests, settleRequest } from './line';
-import { holdsSeat } from '../states';
+import { attendanceIsOpen, holdsSeat } from '../states';
 import { requireManager, requireOwner } from './lookups';
 import { freeSeat, takeSeat } from './seats';
 
@@ -77,11 +76,6 @@ export async function bookMember(
     status: session.startsAt <= desk.now ? 'attended' : 'booked',
   });
   desk.tell({ kind: 'booked', userId: member.id, classId, about: session });
-}
-
-/** From the day of the class on, so that those who come early can be ticked off. */
-export function attendanceIsOpen({ startsAt }: { startsAt: Date }, now: Date): boolean {
-  return studioDate(startsAt) <= studioDate(now);
 }
 
 /** The session was charged with the booking, so no mark changes a count. */

@@ -4,6 +4,7 @@ import { studioInstant } from '../../time/studio-time';
 import type { BookingInput, PlannedDate } from '../contracts';
 import type { ClassSession } from '../records';
 import { endOf } from '../slots';
+import { mayManage } from '../states';
 import { cancelForStudio } from './bookings';
 import { requireInstructorFree } from './clashes';
 import type { Desk } from './desk';
@@ -11,7 +12,6 @@ import { pendingRequests, turnDown } from './line';
 import {
   classesInScope,
   isClosed,
-  mayManage,
   requireManager,
   scheduledClasses,
   teachingInstructor,
@@ -82,7 +82,7 @@ export async function cancelClass(
   // Only an admin may hand back the sessions of a class that is over.
   if (desk.caller.role !== 'admin' && endOf(first) <= desk.now) throw new Refusal('timePassed');
   for (const session of await classesInScope(desk, first, scope)) {
-    if (mayManage(desk, session)) await callOff(desk, session, reason);
+    if (mayManage(desk.caller, session)) await callOff(desk, session, reason);
   }
 }
 

@@ -4,6 +4,7 @@ import { studioDate } from '../../time/studio-time';
 import type { BookingInput } from '../contracts';
 import { type HistoryEntry, historyLine } from '../history';
 import type { Booking, Package, SessionChange } from '../records';
+import { canBeWaived } from '../states';
 import type { Desk } from './desk';
 
 const DAYS_TO_REBOOK = 7;
@@ -41,10 +42,6 @@ export async function returnSession(
     { id: `${booking.id}-return`, change, delta, booking, reason },
   );
   desk.put('bookings', { ...booking, charged: false });
-}
-
-export function canBeWaived({ charged, status }: Booking): boolean {
-  return charged && (status === 'cancelled' || status === 'absent');
 }
 
 export async function waiveCharge(

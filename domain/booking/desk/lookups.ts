@@ -12,7 +12,7 @@ import {
   type Package,
 } from '../records';
 import { endOf, overlaps, type TimeSpan } from '../slots';
-import { holdsSeat } from '../states';
+import { holdsSeat, mayManage } from '../states';
 import type { Desk } from './desk';
 
 export function factsOf({
@@ -97,12 +97,8 @@ export async function isClosed(desk: Desk, date: CalendarDate): Promise<boolean>
   return (await desk.get('closures', date)) !== undefined;
 }
 
-export function mayManage({ caller }: Desk, { instructorId }: { instructorId: string }): boolean {
-  return caller.role === 'admin' || caller.id === instructorId;
-}
-
 export function requireManager(desk: Desk, record: { instructorId: string }): void {
-  if (!mayManage(desk, record)) throw new Refusal('forbidden');
+  if (!mayManage(desk.caller, record)) throw new Refusal('forbidden');
 }
 
 export function requireOwner({ caller }: Desk, { memberId }: { memberId: string }): void {

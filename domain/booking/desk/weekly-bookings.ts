@@ -1,6 +1,8 @@
+import maxBy from 'lodash/maxBy';
+
 import { Refusal } from '../../refusal';
-import { addDays, mondayOf, weekdayOf } from '../../time/calendar-date';
-import { studioDate, studioTime } from '../../time/studio-time';
+import { addDays, mondayOf } from '../../time/calendar-date';
+import { studioDate } from '../../time/studio-time';
 import type { BookingInput, PlannedDate } from '../contracts';
 import type { BookingError } from '../errors';
 import type { ClassSession } from '../records';
@@ -69,17 +71,18 @@ export async function bookWeekly(
   member: Person,
 ): Promise<void> {
   if (await desk.get('weeklyBookings', input.weeklyBookingId)) return;
-  const last = (await planWeeks(desk, input, member)).filter(({ skipped }) => !skipped).at(-1);
+  await planWeeks(desk, input, member);
+  const last = maxBy(
+    await desk.find('bookings', ['weeklyBookingId', '==', input.weeklyBookingId]),
+    'startsAt',
+  );
   if (!last) throw new Refusal('nothingToBook');
 
-  const { title, startsAt } = await desk.require('classSessions', input.classId);
   desk.put('weeklyBookings', {
     id: input.weeklyBookingId,
     memberId: member.id,
-    title,
-    weekday: weekdayOf(studioDate(startsAt)),
-    time: studioTime(startsAt),
-    lastDate: last.date,
+    lastClassId: last.classId,
+    lastDate: studioDate(last.startsAt),
     active: true,
   });
 }
