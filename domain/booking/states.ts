@@ -2,7 +2,7 @@ import { studioDate } from '../time/studio-time';
 import type { User } from '../user';
 import type { AppointmentRequest, Booking, ClassSession } from './records';
 
-export const MOST_PENDING_REQUESTS = 8;
+export const MOST_PENDING_REQUESTS = 10;
 
 export type RequestState = AppointmentRequest['status'] | 'expired';
 

@@ -23,13 +23,15 @@ export async function cancelBooking(
 
   const cancelled = await freeSeat(desk, booking, 'member');
   if (returned) await returnSession(desk, cancelled, 'cancelled');
-  desk.tell({
-    kind: 'memberCancelled',
-    userId: booking.instructorId,
-    classId: booking.classId,
-    about: booking,
-    member: desk.caller,
-  });
+  // Where others wait for the seat, the instructor has just been told that instead.
+  if (desk.events.length === 0)
+    desk.tell({
+      kind: 'memberCancelled',
+      userId: booking.instructorId,
+      classId: booking.classId,
+      about: booking,
+      member: desk.caller,
+    });
   return { returned };
 }
 

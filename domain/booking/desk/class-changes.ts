@@ -28,6 +28,11 @@ async function passOn(desk: Desk, after: ClassSession, moved: boolean): Promise<
     }),
   );
   const seats = bookings.filter(holdsSeat);
+  for (const { packageId } of moved ? seats : []) {
+    const paid = await desk.require('packages', packageId);
+    if (paid.endDate < studioDate(startsAt))
+      desk.put('packages', { ...paid, endDate: studioDate(startsAt) });
+  }
   for (const { memberId } of startsAt > desk.now ? seats : []) {
     desk.tell({ kind: moved ? 'moved' : 'changed', userId: memberId, classId, about: after });
   }
