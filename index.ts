@@ -1,4 +1,5 @@
 import './global.css';
+import './features/inbox/background-task';
 
 import { registerRootComponent } from 'expo';
 

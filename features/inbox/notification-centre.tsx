@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/overlays/toast';
 import { isWanted, type PushMessage } from '@/domain/notifications/message';
 import { notifier } from '@/services/push/notifier';
+import { useOfferOnPhone } from '@/services/push/permission';
 import { pushService } from '@/services/push/push-service';
 import { useProfile } from '@/services/session/profile';
 import { onSignOut } from '@/services/session/session';
 
+import { setBackgroundChecks } from './background-task';
 import { markReadByLink } from './inbox-source';
+import { useClassReminders } from './use-class-reminders';
 import { useFollowLink } from './use-follow-link';
 
-onSignOut(() => notifier.clear());
+onSignOut(() => Promise.all([notifier.clear(), setBackgroundChecks(false)]));
 
 /** Raises messages and reminders, and opens what is tapped. It goes after the navigator, and draws nothing. */
 export function NotificationCentre(): null {
@@ -38,5 +41,9 @@ export function NotificationCentre(): null {
   }, [t]);
   useEffect(() => pushService.onReceive((message) => void onMessage(message)), []);
   useEffect(() => notifier.onTap((link) => onTap(link)), []);
+  useEffect(() => void setBackgroundChecks(true).catch(console.warn), []);
+  useClassReminders(raise);
+  // Staff have requests to hear of from the start. A member is asked on their first request or booking.
+  useOfferOnPhone(profile.role !== 'member' && profile.pushOptIn);
   return null;
 }

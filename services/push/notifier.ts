@@ -24,14 +24,22 @@ async function inTurn(change: () => Promise<unknown>): Promise<void> {
 }
 
 function post(
-  { id, title, body, link }: PushMessage,
+  { id, title, body, link, at }: PushMessage & { at?: Date },
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<string> {
   return Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true, data: { link } },
+    content: { title, body, sound: true, data: { link, dueAt: at?.getTime() ?? 0 } },
     trigger,
   });
+}
+
+/** Spares what others have scheduled, and a reminder that is due but that Android has yet to show. */
+async function cancelPlanned(): Promise<void> {
+  for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (Number(content.data?.dueAt) > Date.now())
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
 }
 
 export const notifier: Notifier = {
@@ -66,7 +74,7 @@ export const notifier: Notifier = {
 
   schedule: (messages) =>
     inTurn(async () => {
-      await Notifications.cancelAllScheduledNotificationsAsync();
+      await cancelPlanned();
       if ((await notifier.permission()) !== 'granted') return;
       const type = Notifications.SchedulableTriggerInputTypes.DATE;
       await Promise.all(

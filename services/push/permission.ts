@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { create } from 'zustand';
 
 import { pushService } from '@/services/push/push-service';
@@ -36,4 +36,11 @@ export async function offerNotifications(): Promise<void> {
   if ((await notifier.permission()) !== 'askable' || (await loadValue(OFFERED_KEY))) return;
   await saveValue(OFFERED_KEY, true);
   await askForNotifications();
+}
+
+/** Makes the offer with no tap behind it, which a browser does not allow. */
+export function useOfferOnPhone(useful: boolean): void {
+  useEffect(() => {
+    if (useful && Platform.OS !== 'web') offerNotifications().catch(console.warn);
+  }, [useful]);
 }

@@ -22,7 +22,7 @@ jest.mock('expo-notifications', () => {
   return {
     system,
     AndroidImportance: { DEFAULT: 5, HIGH: 6 },
-    SchedulableTriggerInputTypes: { DATE: 'date' },
+    SchedulableTriggerInputTypes: { DATE: 'date', TIME_INTERVAL: 'timeInterval' },
     setNotificationHandler: () => {},
     getPermissionsAsync: async () => system.permission,
     async requestPermissionsAsync() {
@@ -30,8 +30,17 @@ jest.mock('expo-notifications', () => {
       return (system.permission = system.answer);
     },
     setNotificationChannelAsync: async (id, { name }) => (system.channels[id] = name),
-    scheduleNotificationAsync: async (request) =>
-      (request.trigger.date ? system.scheduled : system.shown).push(request),
+    async scheduleNotificationAsync({
+      identifier = require('node:crypto').randomUUID(),
+      ...request
+    }) {
+      (request.trigger?.type ? system.scheduled : system.shown).push({ identifier, ...request });
+      return identifier;
+    },
+    getAllScheduledNotificationsAsync: async () => system.scheduled,
+    async cancelScheduledNotificationAsync(cancelled) {
+      system.scheduled = system.scheduled.filter(({ identifier }) => identifier !== cancelled);
+    },
     cancelAllScheduledNotificationsAsync: async () => (system.scheduled = []),
     dismissAllNotificationsAsync: async () => (system.shown = []),
     getLastNotificationResponse: () => system.lastTap,

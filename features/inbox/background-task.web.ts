@@ -1,0 +1,2 @@
+/** A browser runs nothing for a closed page. */
+export async function setBackgroundChecks(_on: boolean): Promise<void> {}
