@@ -45,6 +45,8 @@ function Fallback({ icon = mdiImageOutline, tone = 'muted' }: FallbackProps): Re
 export function MediaImage(props: MediaImageProps): ReactElement {
   const { path, size = 'card', blurhash, label = '', fit = 'cover', className = '' } = props;
   const { url, failed, onError } = useMediaUrl(path, size);
+  // Offline, the card size is often on the device where the full size is not.
+  if (failed && size === 'full') return <MediaImage {...props} size="card" />;
   return (
     <View
       className={`overflow-hidden ${fit === 'cover' ? 'bg-muted-tint' : ''} ${className}`}

@@ -1,4 +1,4 @@
-import { quantitiesIn, type Quantity } from './quantities';
+import { anyOf, quantitiesIn, type Quantity } from './quantities';
 import { type Unit, unitAt } from './units';
 import type { Language } from '../../localized';
 
@@ -6,12 +6,25 @@ export interface Amount extends Quantity {
   unit: Unit | undefined;
 }
 
-/** What follows a number that is a time, a heat, a share or part of a name. */
-const NOT_AN_AMOUNT =
-  /^ ?(?:[%°º]|(?:percent|degree|derece|min(?:ute)?s?\b|hours?\b|hrs?\b|days?\b|nights?\b|dakika|dk\b|saat|gun\b|gunluk|gece|numara|yagli\b(?! kag)|fat\b(?! (?:garlic|clove))|spice|baharat|and half|miktar|few\b|little\b(?! gem)|bit\b|couple|lot\b|(?:\w+ )?amount|drizzle|squeeze|sprinkl|grind|yuz\b|hundred|(?:gram|kilo|litre|gr?|ml|kg|cm)'?l[iu]k))/;
+/** The words that show the number before them to be something other than an amount. */
+const GIVEAWAYS = {
+  share: /%|percent/,
+  heat: /[°º]|degree|derece/,
+  time: /(?:min|minute|hour|hr|day|night)s?\b|dakika|dk\b|saat|gun\b|gunluk|gece/,
+  name: /numara|yagli\b(?! kag)|fat\b(?! garlic| clove)|spice|baharat|and half/,
+  vague:
+    /kac\b|miktar|few\b|little\b(?! gem)|bit\b|couple|lot\b|(?:\w+ )?amount|drizzle|squeeze|sprinkl|grind/,
+  longerNumber: /yuz\b|hundred/,
+  packSize: /(?:gram|kilo|litre|gr?|ml|kg|cm)'?l[iu]k/,
+};
+const NOT_AN_AMOUNT = new RegExp(
+  `^ ?${anyOf(Object.values(GIVEAWAYS).map(({ source }) => source))}`,
+);
 /** With no unit after it, a number counts something only after one of these. */
 const OPENS_A_COUNT =
   /(?:^[^\wö]*|[:+=~] ?|[-–—] |\b(?:of|from|about|approx\.?|or|and|plus|icin|yaklasik|veya|ya da|ve) )$/;
+/** Turkish puts the description first: `orta boy 2 soğan`, `haşlanmış 3 yumurta`. */
+const ENDS_A_DESCRIPTION = /\b(?:boy|orta|kucuk|buyuk|iri|olgun|taze|\w+m[iu]s|\w+[iu]nd[ae]) $/;
 const OPENS_A_LIST_ITEM = /(?:, |\(|\bx )$/;
 const NAMES_A_CUT = /^ ?(?:cm|mm|inch|in\b|santim|parmak)/;
 const BEFORE_A_SIZE = /(?:(?:\bx|×) ?|\b(?:each|her biri|tanesi|into|per) (?:about |yaklasik )?)$/;
@@ -32,6 +45,7 @@ function isCount(plain: string, amount: Amount, previous?: Amount): boolean {
   if (!/^(?:[ )×]|x[ \d]|$)/.test(after)) return false;
   const isArticle = /^an?$/.test(plain.slice(amount.start, amount.end));
   if (previous && (isArticle || NAMES_A_CUT.test(after))) return false;
+  if (!previous && ENDS_A_DESCRIPTION.test(before)) return true;
   return OPENS_A_COUNT.test(before) || (OPENS_A_LIST_ITEM.test(before) && !NAMES_A_CUT.test(after));
 }
 

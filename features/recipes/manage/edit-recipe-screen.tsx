@@ -1,6 +1,6 @@
 import { mdiEyeOutline, mdiTrashCanOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -42,6 +42,12 @@ function Editor({ recipe }: { recipe?: Recipe }): ReactElement {
       navigation.goBack();
     },
   });
+  // The form may have opened from the cache, before another admin's change arrived.
+  const catchUp = useEffectEvent(() => {
+    if (recipe && !form.dirty) form.reset(formOf(recipe));
+  });
+  useEffect(() => catchUp(), [recipe]);
+
   const save = (published: boolean): Promise<void> => {
     setPublishing(published);
     form.setValue('published', published);
