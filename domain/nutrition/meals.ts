@@ -18,14 +18,17 @@ export function gramsSchema(macro: Macro): z.ZodNumber {
     .max(Math.floor(MAX_KCAL / KCAL_PER_GRAM[macro]));
 }
 
-export const mealFormSchema = z
-  .object({
+export const mealValuesSchema = z.object({
+  kcal: z.number().min(0).max(MAX_KCAL).overwrite(Math.round).nullable(),
+  proteinG: gramsSchema('proteinG').nullable(),
+  carbsG: gramsSchema('carbsG').nullable(),
+  fatG: gramsSchema('fatG').nullable(),
+});
+
+export const mealFormSchema = mealValuesSchema
+  .extend({
     mealType: z.enum(MEAL_TYPES),
     name: z.string().overwrite(tidySpaces).max(120),
-    kcal: z.number().min(0).max(MAX_KCAL).overwrite(Math.round).nullable(),
-    proteinG: gramsSchema('proteinG').nullable(),
-    carbsG: gramsSchema('carbsG').nullable(),
-    fatG: gramsSchema('fatG').nullable(),
     photoUrl: z.string().nullable(),
   })
   .refine((meal) => meal.name !== '' || meal.photoUrl !== null, problem('mealUnnamed', ['name']))

@@ -1,4 +1,7 @@
+import { MEMBERS } from '@/domain/user';
 import type { Routes } from '@/services/navigation';
+
+import { GoalsScreen } from './goals-screen';
 
 declare module '@/services/navigation' {
   interface ScreenParams {
@@ -6,4 +9,6 @@ declare module '@/services/navigation' {
   }
 }
 
-export const nutritionRoutes: Routes = {};
+export const nutritionRoutes: Routes = {
+  NutritionGoals: { path: 'nutrition/goals', access: MEMBERS, screen: () => GoalsScreen },
+};
