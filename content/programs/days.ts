@@ -2,7 +2,7 @@ import type { ProgramDay } from '@/domain/programs/records';
 
 import type { StarterMovementId } from '../movements';
 
-export type Step = [movementId: StarterMovementId, sets: number, reps: number];
+type Step = [movementId: StarterMovementId, sets: number, reps: number];
 
 export function programDays(...days: Step[][]): ProgramDay[] {
   return days.map((steps, dayIndex) => ({
