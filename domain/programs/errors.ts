@@ -1,1 +1,2 @@
-export type ProgramsError = never;
+export type ProgramsError =
+  'programDayEmpty' | 'programMovementUnknown' | 'programListFull' | 'movementLibraryFull';

@@ -1,0 +1,8 @@
+export default {
+  actions: {
+    saveMovement: ['admin'],
+    setMovementArchived: ['admin'],
+    saveStudioProgram: ['admin'],
+    setProgramArchived: ['admin'],
+  },
+};
