@@ -1,1 +1,17 @@
-export type StudioError = never;
+export type StudioError =
+  | 'emailTaken'
+  | 'instructorNeedsName'
+  | 'notAMember'
+  | 'instagramInvalid'
+  | 'fractionOfKurus'
+  | 'packageEndsBeforeStart'
+  | 'moreUsedThanSold'
+  | 'extendInstead'
+  | 'extensionNotLater'
+  | 'bookedOutsidePackage'
+  | 'packageHasBookings'
+  | 'packageHasPayments'
+  | 'installmentBelowPaid'
+  | 'installmentAlreadyPaid'
+  | 'paymentTooLarge'
+  | 'paymentInFuture';
