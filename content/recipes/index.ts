@@ -3,6 +3,7 @@ import type { RecipeContent } from '@/domain/recipes/records';
 import { BREAKFAST_RECIPES } from './breakfast';
 import { DINNER_RECIPES } from './dinner';
 import { LUNCH_RECIPES } from './lunch';
+import { SNACK_RECIPES } from './snack';
 
 /**
  * The starter cookbook by id. A recipe's picture is `pictures/<id>.jpg`.
@@ -15,4 +16,5 @@ export const STARTER_RECIPES: Record<string, RecipeContent> = {
   ...BREAKFAST_RECIPES,
   ...LUNCH_RECIPES,
   ...DINNER_RECIPES,
+  ...SNACK_RECIPES,
 };
