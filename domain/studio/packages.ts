@@ -7,6 +7,7 @@ import { sessionsLeftIn } from '../booking/sessions';
 import { calendarDateSchema, reasonSchema } from '../input/schemas';
 import { tidySpaces } from '../input/text';
 import { problem, Refusal } from '../refusal';
+import { studioDate } from '../time/studio-time';
 
 export const packageTermsSchema = z
   .object({

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Row, RowGroup } from '@/components/patterns/rows';
 import { StatTile } from '@/components/patterns/stat-tile';
-import { requestState } from '@/domain/booking/request-state';
+import { requestState } from '@/domain/booking/states';
 import { amountTaken, standingPayments } from '@/domain/studio/payments';
 import { studioInstant } from '@/domain/time/studio-time';
 import { useFormat } from '@/localization/use-format';

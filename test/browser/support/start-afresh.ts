@@ -1,3 +1,0 @@
-import { eraseEverything } from '../../support/emulators';
-
-export default eraseEverything;
