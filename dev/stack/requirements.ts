@@ -35,7 +35,8 @@ export function requireJava(): void {
 
 /** Undefined leaves the choice to Playwright, which then takes its own build. */
 export function findChromium(): string | undefined {
-  return process.env.CHROMIUM ?? findProgram('chromium', 'chromium-browser', 'google-chrome');
+  const names = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+  return process.env.CHROMIUM ?? findProgram(...names);
 }
 
 export async function installChromiumIfMissing(): Promise<void> {
@@ -45,5 +46,5 @@ export async function installChromiumIfMissing(): Promise<void> {
   console.log('Installing Chromium…');
   const options = { env: { DEBIAN_FRONTEND: 'noninteractive' }, quiet: true };
   await run('apt-get', ['update'], options);
-  await run('apt-get', ['install', '-y', 'chromium'], options);
+  await run('apt-get', ['install', '-y', 'chromium-headless-shell'], options);
 }

@@ -1,3 +1,5 @@
+import { sampleRecipe } from '@/test/support/recipes';
+
 import { recipeSchema } from './contracts';
 import { countdownText, durationsIn } from './durations';
 import { ingredientsFor } from './ingredients';
@@ -7,7 +9,6 @@ import { recipeIdFor } from './recipe-of-the-day';
 import { filterRecipes, searcherFor } from './search';
 import { problemOf } from '../refusal';
 import { addDays } from '../time/calendar-date';
-import { sampleRecipe } from '@/test/support/recipes';
 
 const named = (id, tr, ingredients, details = {}) =>
   sampleRecipe({ id, title: { tr, en: '' }, ingredients: { tr: ingredients, en: [] }, ...details });

@@ -5,7 +5,6 @@ import { Loaded } from '@/components/patterns/loaded';
 import { Screen } from '@/components/patterns/screen';
 import { combineLive } from '@/services/live/live';
 
-import { RecipeOfTheDay } from '../recipes/recipe-of-the-day';
 import { Greeting } from './greeting';
 import { NextClassCard } from './next-class-card';
 import { SessionsTile, SessionsWarning } from './sessions-summary';
@@ -15,6 +14,7 @@ import { useActivePackages, useUpcomingBookings } from '../booking/use-bookings'
 import { BellButton } from '../inbox/bell-button';
 import { LatestNewsCard } from '../news/latest-news-card';
 import { NutritionTiles } from '../nutrition/nutrition-tiles';
+import { RecipeOfTheDay } from '../recipes/recipe-of-the-day';
 
 export function HomeScreen(): ReactElement {
   const live = combineLive({ bookings: useUpcomingBookings(), packages: useActivePackages() });

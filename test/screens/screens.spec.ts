@@ -27,11 +27,16 @@ async function settle(phone) {
   await phone.page.waitForTimeout(250);
 }
 
+/** Each demo login signs in once; its later pictures start from that browser's storage. */
+const sessions = {};
+
 for (const { name, as, path, prepare } of partsIn('test/screens/catalogue').flat()) {
-  test(name, async ({ phone, viewport }, { project }) => {
+  test(name, async ({ openPhone, viewport }, { project }) => {
+    const phone = await openPhone({ storageState: sessions[as] });
     const { page } = phone;
-    if (as) await phone.signIn(typeof as === 'string' ? LOGINS[as] : await as(), path);
-    else await page.goto(path);
+    if (!as || sessions[as]) await phone.open(path);
+    else await phone.signIn(LOGINS[as] ?? (await as()), path);
+    if (LOGINS[as]) sessions[as] ??= await phone.session();
     await prepare?.(phone);
     await settle(phone);
 
@@ -47,7 +52,7 @@ for (const { name, as, path, prepare } of partsIn('test/screens/catalogue').flat
       await page.screenshot({ path: `${file}.whole.png` });
     }
 
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     const serious = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);

@@ -226,3 +226,10 @@ describe('the studio', () => {
     expect(studio.get('instructors', 'selin').active).toBe(false);
   });
 });
+
+test('a class cannot move onto another class of one of its members', async () => {
+  const early = { ...MAT, instructorId: deniz.id, time: '18:00', classId: 'early', weeks: 1 };
+  await studio.call(admin, 'createClass', early);
+  for (const classId of ['mat', 'early']) await book(elif, classId);
+  await expect(edit({ time: '18:30' })).rejects.toThrow('memberClash');
+});

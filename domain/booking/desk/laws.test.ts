@@ -53,7 +53,6 @@ test('no sequence of actions breaks a count, and an action sent twice does nothi
     expect.arrayContaining([
       'noSessionsOrSeats',
       'memberBusy',
-      'memberClash',
       'instructorClash',
       'cancellationNowLate',
       'countOutOfRange',

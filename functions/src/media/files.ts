@@ -80,15 +80,13 @@ export async function storeFile(
 /** Shows the file and hides what its path held in one step, so a reader finds exactly one. */
 async function putInPlace(file: MediaFile): Promise<void> {
   const files = collection('mediaFiles');
-  const replaced = await db.runTransaction(async (transaction) => {
-    const atPath = await readAll(files.where('path', '==', file.path), transaction);
-    const others = atPath.filter((other) => other.complete && other.id !== file.id);
-    for (const { id } of others) {
-      transaction.update(files.doc(id), { complete: false, reviewAt: new Date() });
-    }
-    transaction.set(files.doc(file.id), file);
-    return others;
-  });
+  const replaced = (await filesAt(file.path)).filter(
+    ({ complete, id }) => complete && id !== file.id,
+  );
+  const batch = db.batch().set(files.doc(file.id), file);
+  for (const old of replaced)
+    batch.set(files.doc(old.id), { ...old, complete: false, reviewAt: new Date() });
+  await batch.commit();
   await Promise.all(replaced.map(erase));
 }
 

@@ -84,6 +84,20 @@ export class Phone {
     await this.loaded();
   }
 
+  /** What another browser needs to start signed in, with nothing cached. */
+  async session() {
+    const state = await this.page.context().storageState();
+    for (const origin of state.origins)
+      origin.localStorage = origin.localStorage.filter(({ name }) => !name.includes('/cache/'));
+    return state;
+  }
+
+  async open(path) {
+    await this.page.goto(path);
+    await this.page.locator('[role=button], [role=tab]').filter({ visible: true }).first().waitFor();
+    await this.loaded();
+  }
+
   async loaded() {
     await expect(this.role('progressbar', this.t('loading'))).toHaveCount(0, { timeout: 30_000 });
   }

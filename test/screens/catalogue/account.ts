@@ -4,18 +4,9 @@ import { answer, drawSignature, reachStep } from '../../browser/support/registra
 import { addNewcomer } from '../../support/forms';
 import { addPackage, addUser, day } from '../../support/people';
 import type { Shot } from '../shot';
-
-const press = (key, values?) => (phone) =>
-  phone.page.getByRole('button', { name: phone.t(key, values) }).click();
-
-const inTurn =
-  (...steps) =>
-  async (phone) => {
-    for (const step of steps) await step(phone);
-  };
+import { goOffline, inTurn, press, pressWith } from '../steps';
 
 const reach = (step) => (phone) => reachStep(phone, step);
-const goOffline = (phone) => phone.goOffline();
 
 const registration = (name, ...steps) => ({
   name: `registration-${name}`,
@@ -90,22 +81,20 @@ export default [
     path: '/forms/agreement',
     prepare: inTurn(
       (phone) => phone.field(phone.t('account:templates.text')).pressSequentially('A'),
-      press('account:templates.publish', { version: 2 }),
+      pressWith('account:templates.publish', { version: 2 }),
       (phone) => phone.page.getByRole('alertdialog').waitFor(),
     ),
   },
   {
     name: 'documents-health-answers',
     as: 'admin',
-    path: memberPage,
+    path: `${memberPage}?view=documents`,
     prepare: press('account:documents.answers'),
   },
   {
     name: 'documents-upload',
     as: 'admin',
-    path: memberPage,
-    prepare: inTurn(press('account:documents.upload'), (phone) =>
-      phone.button(phone.t('save')).click(),
-    ),
+    path: `${memberPage}?view=documents`,
+    prepare: press('account:documents.upload', 'save'),
   },
 ] satisfies Shot[];

@@ -2,28 +2,19 @@ import { addDays, mondayOf } from '@/domain/time/calendar-date';
 import { studioDate } from '@/domain/time/studio-time';
 
 import type { Shot } from '../shot';
-
-const tap =
-  (...keys) =>
-  async (phone) => {
-    for (const key of keys)
-      await phone
-        .button(key instanceof RegExp ? key : phone.t(key))
-        .first()
-        .click();
-  };
+import { press } from '../steps';
 
 const nextMonday = addDays(mondayOf(studioDate(new Date())), 7);
 const fullClass = `/classes/reformer-selin-1-${nextMonday}`;
 const pastClass = `/classes/pilates-deniz-1-${addDays(nextMonday, -14)}`;
-const openSheet = tap('booking:request.open');
+const openSheet = press('booking:request.open');
 
 export default [
   { name: 'home', as: 'member', path: '/' },
   { name: 'home-no-sessions', as: 'empty', path: '/' },
   { name: 'home-offline', as: 'member', path: '/', prepare: (phone) => phone.restartOffline() },
   { name: 'calendar-week', as: 'member', path: '/calendar' },
-  { name: 'calendar-week-empty', as: 'empty', path: '/calendar', prepare: tap('nextWeek') },
+  { name: 'calendar-week-empty', as: 'empty', path: '/calendar', prepare: press('nextWeek') },
   {
     name: 'calendar-offline-uncached',
     as: 'member',
@@ -34,7 +25,7 @@ export default [
     name: 'calendar-timetable',
     as: 'member',
     path: '/calendar?view=timetable',
-    prepare: tap('nextWeek'),
+    prepare: press('nextWeek'),
   },
   { name: 'calendar-requests', as: 'member', path: '/calendar?view=requests' },
   { name: 'calendar-requests-empty', as: 'empty', path: '/calendar?view=requests' },
@@ -43,17 +34,17 @@ export default [
     as: 'member',
     path: '/calendar',
     async prepare(phone) {
-      await tap('nextWeek', 'booking:request.open')(phone);
+      await press('nextWeek', 'booking:request.open')(phone);
       await phone.role('radio', '14:00').click();
     },
   },
   { name: 'request-sheet-no-sessions', as: 'empty', path: '/', prepare: openSheet },
-  { name: 'class-booked', as: 'member', path: '/', prepare: tap(/Reformer Flow/) },
+  { name: 'class-booked', as: 'member', path: '/', prepare: press(/Reformer Flow/) },
   {
     name: 'class-cancel',
     as: 'member',
     path: '/',
-    prepare: tap(/Reformer Flow/, 'booking:detail.cancel'),
+    prepare: press(/Reformer Flow/, 'booking:detail.cancel'),
   },
   { name: 'class-full', as: 'member', path: fullClass },
   { name: 'sessions', as: 'member', path: '/sessions' },
@@ -64,7 +55,7 @@ export default [
     name: 'requests-decline',
     as: 'instructor',
     path: '/requests',
-    prepare: tap('schedule:requests.decline'),
+    prepare: press('schedule:requests.decline'),
   },
   {
     name: 'requests-answered',
@@ -79,7 +70,7 @@ export default [
     as: 'admin',
     path: pastClass,
     async prepare(phone) {
-      await tap('schedule:roster.addWalkIn')(phone);
+      await press('schedule:roster.addWalkIn')(phone);
       await phone.field(phone.t('schedule:roster.search')).fill('oz');
     },
   },
@@ -87,19 +78,19 @@ export default [
     name: 'roster-options',
     as: 'admin',
     path: pastClass,
-    prepare: tap(/Options for|için seçenekler/),
+    prepare: press(/Options for|için seçenekler/),
   },
   {
     name: 'roster-cancel-class',
     as: 'admin',
     path: fullClass,
-    prepare: tap('schedule:cancel.open'),
+    prepare: press('schedule:cancel.open'),
   },
   {
     name: 'roster-substitute',
     as: 'admin',
     path: fullClass,
-    prepare: tap('schedule:roster.substitute'),
+    prepare: press('schedule:roster.substitute'),
   },
   { name: 'schedule-hours', as: 'instructor', path: '/hours/selin' },
   { name: 'schedule-admin', as: 'admin', path: '/schedule' },
@@ -107,9 +98,9 @@ export default [
     name: 'schedule-close-day',
     as: 'admin',
     path: '/schedule',
-    prepare: tap('schedule:closure.open'),
+    prepare: press('schedule:closure.open'),
   },
-  { name: 'schedule-new-class', as: 'admin', path: '/schedule/class', prepare: tap('save') },
+  { name: 'schedule-new-class', as: 'admin', path: '/schedule/class', prepare: press('save') },
   { name: 'schedule-member-bookings', as: 'admin', path: '/members/melis/bookings' },
   { name: 'schedule-member-book', as: 'admin', path: '/members/elif/book' },
   {
@@ -117,7 +108,7 @@ export default [
     as: 'admin',
     path: '/members/elif/book',
     async prepare(phone) {
-      await tap('nextWeek')(phone);
+      await press('nextWeek')(phone);
       await phone
         .button(/Core & Posture/)
         .nth(1)
@@ -129,6 +120,6 @@ export default [
     name: 'schedule-member-correct',
     as: 'admin',
     path: '/members/elif/sessions',
-    prepare: tap('schedule:member.correct'),
+    prepare: press('schedule:member.correct'),
   },
 ] satisfies Shot[];

@@ -1,15 +1,10 @@
 import type { Shot } from '../shot';
+import { press } from '../steps';
 
 const COOKBOOK = '/nutrition?view=recipes';
 const SALAD = '/recipes/chickpea-salad';
 const COOKING = '/recipes/red-lentil-soup/cook';
 const EDITOR = '/content/recipes/edit';
-
-const press =
-  (...keys) =>
-  async (phone) => {
-    for (const key of keys) await phone.button(phone.t(key)).click();
-  };
 
 export default [
   { name: 'recipes', as: 'member', path: COOKBOOK },
