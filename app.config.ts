@@ -31,6 +31,12 @@ const config: ExpoConfig = {
   android: {
     package: applicationId,
     allowBackup: false,
+    // Libraries ask for these; Denge uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      ...(isDev ? [] : ['android.permission.SYSTEM_ALERT_WINDOW']),
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND },
   },
   web: { name: 'Denge', favicon: './assets/favicon.png', output: 'single', themeColor: BRAND },
@@ -51,6 +57,16 @@ const config: ExpoConfig = {
         cameraPermission: en.ios.NSCameraUsageDescription,
         photosPermission: en.ios.NSPhotoLibraryUsageDescription,
         microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      // This leaves only the text that iOS 16 needs.
+      {
+        calendarPermission: en.ios.NSCalendarsUsageDescription,
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: false,
+        remindersPermission: false,
       },
     ],
     ['expo-localization', { supportedLocales: ['tr', 'en'] }],

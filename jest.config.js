@@ -45,6 +45,13 @@ module.exports = {
       testMatch: ['<rootDir>/test/{rules,server}/**/*.test.ts'],
       setupFiles: ['<rootDir>/test/support/environment.ts'],
     },
+    {
+      ...inNode,
+      // These look at what the other steps of `npm test` built and ran, so they come last.
+      displayName: 'release',
+      testMatch: ['<rootDir>/test/release/*.test.ts'],
+      setupFiles: ['<rootDir>/test/support/environment.ts'],
+    },
     onPhone('ios'),
     onPhone('android'),
   ],

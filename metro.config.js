@@ -12,6 +12,13 @@ const replacements = {
 
 const config = getDefaultConfig(__dirname);
 
+// Settings are written into the compiled files, so each set of them needs a cache of its own.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => /^(EXPO_PUBLIC_FIREBASE|APP)_/.test(name))
+    .sort(),
+);
+
 config.resolver.resolveRequest = (context, name, platform) => {
   const replacement = replacements[name];
   return context.resolveRequest(

@@ -23,6 +23,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-gpu',
+        '--font-render-hinting=none',
         '--disable-background-networking',
         `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK}`,
       ],

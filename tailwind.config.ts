@@ -11,6 +11,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset gives placeholders this colour.
+      gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--${name})`])),
     },
     fontFamily: FONTS,

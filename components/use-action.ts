@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { errorText } from '@/localization/error-text';
 import { toRefusal } from '@/services/firebase/errors';
 
+import { useIsAsking } from './overlays/dialog';
 import { showToast } from './overlays/toast';
 
 export interface Action<Args extends unknown[]> {
@@ -35,5 +36,7 @@ export function useAction<Args extends unknown[]>(
     running.current = false;
     setBusy(false);
   };
-  return { run, busy, error };
+  // Work that waits for the user's answer should not look as if it had begun.
+  const asking = useIsAsking();
+  return { run, busy: busy && !asking, error };
 }

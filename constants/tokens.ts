@@ -5,6 +5,7 @@ const sameInBothThemes = {
   'hero-shade': 'rgba(0, 0, 0, 0.25)',
   'on-hero': '#FFFFFF',
   scrim: 'rgba(8, 18, 13, 0.6)',
+  lightbox: '#08120D',
 };
 
 const light = {

@@ -8,12 +8,18 @@ import {
   requireFreePorts,
   requireJava,
 } from './stack/requirements';
-import { LOCAL_APP_ENV, TEST_PORTS } from './stack/settings';
+import { TEST_PORTS } from './stack/settings';
 import { mainWithStack } from './stack/shutdown';
 import { buildWebApp, serveWebApp, startBackEnd } from './stack/stack';
 
 const stack: EmulatorOptions = { folder: '.local/test', ports: TEST_PORTS };
 const [task = 'all', ...args] = process.argv.slice(2);
+
+const SAMPLE_PROJECT = {
+  EXPO_PUBLIC_FIREBASE_API_KEY: 'sample',
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'sample-studio',
+  EXPO_PUBLIC_FIREBASE_APP_ID: 'sample',
+};
 
 const npx = (...command: string[]): Promise<void> => run('npx', command);
 
@@ -69,8 +75,9 @@ const TASKS: Record<string, () => Promise<unknown>> = {
     await step('Rules and server tests', emulatorTests);
     await step('Browser tests', () => npx('playwright', 'test', '--project=browser*'));
     await step('iOS and Android bundles', () =>
-      exportApp('phone', '.local/test/phone', { ...LOCAL_APP_ENV, DENGE_BACKEND: '' }),
+      exportApp('phone', '.local/test/phone', SAMPLE_PROJECT),
     );
+    await step('Release checks', () => npx('jest', '--runInBand', '--selectProjects', 'release'));
   },
   browser: () => inBrowser('--project=browser*'),
   screens: () => inBrowser('--project=screens-*'),

@@ -16,6 +16,7 @@ export type CommonError =
   | 'forbidden'
   | 'formsUnsigned'
   | 'notFound'
+  | 'alreadySaved'
   | 'invalidInput'
   | 'required'
   | 'emailInvalid'

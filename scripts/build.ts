@@ -1,27 +1,15 @@
-import { writeFile } from 'node:fs/promises';
-
 import { exportApp } from './lib/export-app';
 import { packFunctions } from './lib/pack-functions';
-import { assembleRules } from './lib/rules';
 import { main, Stop } from './lib/run';
-
-const PRODUCTION_NODE = '24';
-
-/** Whatever the shell holds, a production build takes nothing from dev/. */
-const PRODUCTION = {
-  APP_VARIANT: '',
-  DENGE_BACKEND: '',
-  DENGE_MEDIA_STORE: '',
-  DENGE_PUSH_SERVICE: '',
-};
+import { APP_SETTINGS, requireSettings } from './lib/settings';
 
 main(async () => {
   const target = process.argv[2];
   if (target === 'functions') {
-    await (await packFunctions('dist/functions', PRODUCTION_NODE)).dispose();
-    await writeFile('firestore.rules', assembleRules());
+    await packFunctions('dist/functions');
   } else if (target === 'web' || target === 'phone') {
-    await exportApp(target, `dist/${target}`, PRODUCTION);
+    requireSettings(APP_SETTINGS);
+    await exportApp(target, `dist/${target}`);
   } else {
     throw new Stop('Name what to build: web, phone or functions.');
   }

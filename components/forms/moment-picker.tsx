@@ -1,4 +1,3 @@
-import { mdiCalendarBlankOutline, mdiClockOutline } from '@mdi/js';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,18 +8,16 @@ import { useFormat } from '@/localization/use-format';
 
 import { Sheet } from '../overlays/sheet';
 import { Button } from '../primitives/button';
-import { Icon } from '../primitives/icon';
 import { capsule } from '../primitives/input';
-import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { usePalette } from '../theme';
+import { MomentFace, useMomentText } from './moment-face';
 import type { MomentPickerProps } from './moment-picker-props';
 
 /** The pickers deal in Dates on the phone's clock; only their date or their time is meant. */
 const MODES = {
-  date: { icon: mdiCalendarBlankOutline, toDate: localNoon, fromDate: localDate },
+  date: { toDate: localNoon, fromDate: localDate },
   time: {
-    icon: mdiClockOutline,
     toDate: (time: string): Date => new Date(`${localDate(new Date())}T${time}:00`),
     fromDate: (picked: Date): string => picked.toTimeString().slice(0, 5),
   },
@@ -40,13 +37,13 @@ export function MomentPicker({
   const format = useFormat();
   const palette = usePalette();
   const [turning, setTurning] = useState<Date>();
-  const { icon, toDate, fromDate } = MODES[mode];
+  const { toDate, fromDate } = MODES[mode];
   const range = {
     mode,
     minimumDate: min ? localNoon(min) : undefined,
     maximumDate: max ? localNoon(max) : undefined,
   };
-  const shown = value && mode === 'date' ? format.date(value, 'short') : value;
+  const shown = useMomentText({ mode, value });
 
   const open = (): void => {
     const start = value ? toDate(value) : (range.maximumDate ?? range.minimumDate ?? new Date());
@@ -65,15 +62,8 @@ export function MomentPicker({
 
   return (
     <>
-      <Touchable
-        label={`${label}: ${shown || t('choose')}`}
-        onPress={open}
-        className={capsule({ invalid })}
-      >
-        <Text color={value ? 'ink' : 'muted'} className="flex-1">
-          {shown || t('choose')}
-        </Text>
-        <Icon icon={icon} size={20} color="muted" />
+      <Touchable label={`${label}: ${shown}`} onPress={open} className={capsule({ invalid })}>
+        <MomentFace mode={mode} value={value} />
       </Touchable>
       {turning && (
         <Sheet

@@ -25,6 +25,10 @@ const useDialog = create<{ asked?: Question & { answer: (confirmed: boolean) => 
   () => ({}),
 );
 
+export function useIsAsking(): boolean {
+  return useDialog(({ asked }) => asked !== undefined);
+}
+
 /** Asks, and resolves with whether the user went ahead. */
 export function confirm(question: Question): Promise<boolean> {
   useDialog.getState().asked?.answer(false);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { dialerLink, instagramLink, whatsappLink } from '@/domain/contact-links';
+import { displayPhone } from '@/domain/input/phone';
 import { openLink } from '@/services/open-link';
 
 import { showToast } from '../overlays/toast';
@@ -16,6 +17,9 @@ interface ContactStripProps {
   whatsapp?: string;
   instagramHandle?: string;
 }
+
+const readable = (detail: string): string =>
+  detail.startsWith('+') ? displayPhone(detail) : `@${detail}`;
 
 /** A button for each way to reach someone that is filled in. */
 export function ContactStrip({
@@ -43,7 +47,9 @@ export function ContactStrip({
           key={label}
           label={label}
           onPress={() =>
-            openLink(link(detail)).catch(() => showToast(t('contact.failed', { detail })))
+            openLink(link(detail)).catch(() =>
+              showToast(t('contact.failed', { detail: readable(detail) })),
+            )
           }
           className="min-h-11 grow flex-row items-center justify-center gap-1.5 rounded-full bg-brand-tint px-1.5"
         >

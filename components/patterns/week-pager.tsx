@@ -1,4 +1,4 @@
-import { mdiChevronLeft, mdiChevronRight } from '@mdi/js';
+import { mdiChevronLeft, mdiChevronRight, mdiUndoVariant } from '@mdi/js';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { addDays, type CalendarDate, mondayOf } from '@/domain/time/calendar-date';
 import { useFormat } from '@/localization/use-format';
 
+import { Icon } from '../primitives/icon';
 import { IconButton } from '../primitives/icon-button';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
@@ -68,11 +69,14 @@ export function WeekPager({
               <Touchable
                 label={t('thisWeek')}
                 onPress={() => onChange(mondayOf(today))}
-                className="min-h-11 justify-center px-3"
+                className="min-h-11 justify-center pl-2"
               >
-                <Text variant="label" color="brand">
-                  {t('today')}
-                </Text>
+                <View className="flex-row items-center gap-1 rounded-full bg-brand-tint px-2.5 py-1">
+                  <Icon icon={mdiUndoVariant} size={14} color="brand" />
+                  <Text variant="micro" color="brand">
+                    {t('today')}
+                  </Text>
+                </View>
               </Touchable>
             )}
           </View>

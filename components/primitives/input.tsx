@@ -46,7 +46,7 @@ export function Input({
           setFocused(false);
           props.onBlur?.(event);
         }}
-        className={`min-w-0 flex-1 py-3 font-medium text-input text-ink web:outline-none web:placeholder:text-muted ${props.multiline ? 'min-h-24' : ''} ${className}`}
+        className={`min-w-0 flex-1 py-3 font-medium text-input text-ink web:outline-none ${props.multiline ? 'min-h-24' : ''} ${className}`}
       />
       {trailing}
     </View>

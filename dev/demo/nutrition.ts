@@ -47,7 +47,7 @@ function dishFor(mealType: MealType, daysAgo: number, recipes: Recipe[]): Dish {
 }
 
 export async function seedNutrition(now: Date): Promise<void> {
-  const recipes = await readAll(collection('recipes'));
+  const recipes = await readAll(collection('recipes').where('published', '==', true));
   const entry = (daysAgo: number, name: string): Omit<WaterEntry, 'ml'> => {
     const date = addDays(studioDate(now), -daysAgo);
     return { id: `${memberId}-${daysAgo}-${name}`, memberId, date, createdAt: studioInstant(date) };

@@ -1,12 +1,11 @@
 import { spawn } from 'node:child_process';
 import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { packFunctions } from '@/scripts/lib/pack-functions';
+import { packFunctions, writeSettings } from '@/scripts/lib/pack-functions';
 import { firebaseCommand } from '@/scripts/lib/programs';
-import { assembleRules } from '@/scripts/lib/rules';
 import { Stop } from '@/scripts/lib/run';
 
 import type { Ports } from './ports';
@@ -23,18 +22,13 @@ export interface EmulatorOptions {
   host?: string;
 }
 
-const asEnvFile = (values: Record<string, string>): string =>
-  Object.entries(values)
-    .map(([name, value]) => `${name}="${value}"\n`)
-    .join('');
-
 /** A running emulator notices these files change, and loads them again. */
 export async function installServerCode({ folder, ports }: EmulatorOptions): Promise<void> {
   const functions = path.join(folder, 'functions');
-  await (await packFunctions(functions, '20')).dispose();
-  await writeFile(path.join(functions, '.secret.local'), asEnvFile(localSecrets(ports)));
-  await writeFile(path.join(functions, '.env.local'), asEnvFile(LOCAL_PARAMS));
-  await writeFile(path.join(folder, 'firestore.rules'), assembleRules());
+  await packFunctions(functions, '20');
+  await writeSettings(path.join(functions, '.secret.local'), localSecrets(ports));
+  await writeSettings(path.join(functions, '.env.local'), LOCAL_PARAMS);
+  await copyFile('firestore.rules', path.join(folder, 'firestore.rules'));
 }
 
 function firebaseConfig({ ports, host = LOOPBACK }: EmulatorOptions): object {

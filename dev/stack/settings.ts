@@ -16,6 +16,8 @@ export function functionsUrl(ports: Ports, host: string = LOOPBACK): string {
 export const LOCAL_APP_ENV = {
   APP_VARIANT: 'dev',
   DENGE_BACKEND: 'dev/services/emulator-backend',
+  DENGE_MEDIA_STORE: process.env.DENGE_MEDIA_STORE,
+  DENGE_PUSH_SERVICE: process.env.DENGE_PUSH_SERVICE,
   EXPO_PUBLIC_FIREBASE_API_KEY: 'local',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: PROJECT_ID,
   EXPO_PUBLIC_FIREBASE_APP_ID: 'local',

@@ -1,5 +1,6 @@
 export type BookingError =
   | 'noSessionsOrSeats'
+  | 'calendarDenied'
   | 'noSessionsLeft'
   | 'noPackageForDate'
   | 'classFull'

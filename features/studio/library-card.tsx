@@ -31,7 +31,7 @@ export function LibraryCard({
     >
       <MediaImage
         {...cover}
-        className={wide ? 'min-h-28 w-2/5 self-stretch' : 'aspect-video w-full'}
+        className={wide ? 'min-h-28 w-2/5 self-stretch' : 'aspect-[16/10] w-full'}
       />
       <View className={wide ? 'flex-1 py-3 pl-4' : 'p-3'}>
         <Text variant={wide ? 'heading' : 'strong'}>{title}</Text>

@@ -75,7 +75,7 @@ export const account = {
     upload: 'Upload a document',
     kind: 'Kind',
     name: 'Title',
-    nameExamples: { invoice: 'January invoice', other: 'Doctor’s note' },
+    nameExamples: { invoice: 'For example, January invoice', other: 'For example, Doctor’s note' },
     invoiceHint: 'Invoices are kept even after an account is deleted.',
     fileKinds: { pdf: 'PDF', picture: 'Photo' },
     file: 'File',

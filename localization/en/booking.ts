@@ -74,6 +74,9 @@ export const booking = {
     sessionReturned: 'You cancelled, and the session went back to your package.',
     sessionKept: 'You cancelled late, so the session stayed used.',
     yourPlace: 'Your place',
+    howToAsk: 'A seat is yours once the instructor approves. Only then is a session used.',
+    howTheLineWorks:
+      'This class is full. When a seat frees, the instructor offers it to those in line, in order. Waiting uses no session.',
     askForSeat: 'Ask for a seat',
     waitInLine: 'Wait in line',
     addToCalendar: 'Add to my calendar',
@@ -120,6 +123,8 @@ export const booking = {
 
 export const bookingErrors = {
   noSessionsOrSeats: 'No sessions or seats',
+  calendarDenied:
+    'Denge has no access to your calendar. You can allow it in your phone’s settings.',
   noSessionsLeft: 'There is no session left.',
   noPackageForDate: 'No package with a session left is valid on that day.',
   classFull: 'The class is full.',

@@ -91,6 +91,8 @@ export const commonErrors = {
   forbidden: 'Your account does not have access to this.',
   formsUnsigned: 'Sign the studio forms first.',
   notFound: 'This no longer exists.',
+  alreadySaved:
+    'Your first try did arrive, and was saved without these changes. Go back and check it.',
   invalidInput: 'Something you entered was not accepted. Check it and try again.',
   required: 'This is required.',
   emailInvalid: 'Enter an e-mail address such as you@example.com.',

@@ -5,7 +5,7 @@ export const home = {
   nextClass: 'Next class · {{when}}',
   underWay: 'Under way',
   noClass: 'No class booked',
-  noClassHint: 'Pick a time, and your instructor will confirm it.',
+  noClassHint: 'Pick a time that suits you.',
   waitingHint: 'Your request for {{when}} is waiting for an answer.',
   sessionsLeft_one: 'session left',
   sessionsLeft_other: 'sessions left',

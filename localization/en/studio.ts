@@ -28,7 +28,7 @@ export const studio = {
     class: { title: 'Add a class', hint: 'Once, or at the same time every week' },
     member: { title: 'Add a member', hint: 'A name and an e-mail address are enough' },
     package: { title: 'Sell a package', hint: 'Its sessions let the member book classes' },
-    library: 'Starter recipes and programs are ready to load under Content.',
+    library: 'Recipes, programs, news and forms are under Content.',
   },
   content: {
     subtitle: 'What your members see in the app',

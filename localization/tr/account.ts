@@ -78,7 +78,7 @@ export const account: Translation<typeof en.account> = {
     upload: 'Belge yükle',
     kind: 'Tür',
     name: 'Başlık',
-    nameExamples: { invoice: 'Ocak faturası', other: 'Doktor raporu' },
+    nameExamples: { invoice: 'Örneğin Ocak faturası', other: 'Örneğin Doktor raporu' },
     invoiceHint: 'Faturalar hesap silindikten sonra da saklanır.',
     fileKinds: { pdf: 'PDF', picture: 'Fotoğraf' },
     file: 'Dosya',

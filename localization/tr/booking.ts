@@ -76,6 +76,9 @@ export const booking: Translation<typeof en.booking> = {
     sessionKept: 'Geç iptal ettiğiniz için seans kullanılmış sayıldı.',
     seatsTaken: '{{taken}}/{{capacity}} dolu',
     yourPlace: 'Yeriniz',
+    howToAsk: 'Eğitmen onayladığında yeriniz ayrılır. Seans ancak o zaman kullanılır.',
+    howTheLineWorks:
+      'Bu ders dolu. Yer açıldığında eğitmen sıradakilere sırayla yer verir. Beklemek seans harcamaz.',
     askForSeat: 'Yer iste',
     waitInLine: 'Sıraya gir',
     addToCalendar: 'Takvimime ekle',
@@ -115,6 +118,7 @@ export const booking: Translation<typeof en.booking> = {
 };
 
 export const bookingErrors: Translation<typeof en.bookingErrors> = {
+  calendarDenied: 'Denge takviminize erişemiyor. Telefonunuzun ayarlarından izin verebilirsiniz.',
   noSessionsOrSeats: 'Seans hakkı ya da boş yer yok',
   noSessionsLeft: 'Kalan seans yok.',
   noPackageForDate: 'O gün geçerli ve seansı kalan bir paket yok.',

@@ -97,6 +97,8 @@ export const commonErrors: Translation<typeof en.commonErrors> = {
   forbidden: 'Hesabınızın buna erişimi yok.',
   formsUnsigned: 'Önce stüdyo formlarını imzalayın.',
   notFound: 'Bu kayıt artık yok.',
+  alreadySaved:
+    'İlk denemeniz ulaşmış ve bu değişiklikler olmadan kaydedilmiş. Geri dönüp kontrol edin.',
   invalidInput: 'Girdiğiniz bilgilerden biri kabul edilmedi. Kontrol edip tekrar deneyin.',
   required: 'Bu alan gerekli.',
   emailInvalid: 'siz@ornek.com gibi bir e-posta adresi girin.',

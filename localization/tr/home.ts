@@ -8,7 +8,7 @@ export const home: Translation<typeof en.home> = {
   nextClass: 'Sıradaki ders · {{when}}',
   underWay: 'Ders başladı',
   noClass: 'Yaklaşan dersiniz yok',
-  noClassHint: 'Bir saat seçin, eğitmeniniz onaylasın.',
+  noClassHint: 'Size uyan bir saat seçin.',
   waitingHint: '{{when}} için talebiniz yanıt bekliyor.',
   sessionsLeft_one: 'seans kaldı',
   sessionsLeft_other: 'seans kaldı',

@@ -31,7 +31,7 @@ export const studio: Translation<typeof en.studio> = {
     class: { title: 'Ders ekleyin', hint: 'Tek seferlik ya da her hafta aynı saatte' },
     member: { title: 'Üye ekleyin', hint: 'Ad ve e-posta adresi yeterli' },
     package: { title: 'Paket satışı yapın', hint: 'Üye, paketindeki seanslarla derse yazılır' },
-    library: 'Hazır tarifleri ve programları İçerik sekmesinden yükleyebilirsiniz.',
+    library: 'Tarifler, programlar, haberler ve formlar İçerik sekmesinde.',
   },
   content: {
     subtitle: 'Üyelerinizin gördüğü her şey',

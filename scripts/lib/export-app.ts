@@ -14,9 +14,17 @@ const TARGETS = { web: ['-p', 'web'], phone: ['-p', 'ios', '-p', 'android', ...B
 
 export type AppTarget = keyof typeof TARGETS;
 
+/** Whatever the shell holds, a build takes nothing from dev/ unless its caller says so. */
+const PRODUCTION: Environment = {
+  APP_VARIANT: '',
+  DENGE_BACKEND: '',
+  DENGE_MEDIA_STORE: '',
+  DENGE_PUSH_SERVICE: '',
+};
+
 export function exportApp(target: AppTarget, folder: string, env: Environment = {}): Promise<void> {
   return run('npx', ['expo', 'export', ...TARGETS[target], '--output-dir', folder], {
-    env: { ...EXPO_ENV, ...TREE_SHAKING, ...env },
+    env: { ...EXPO_ENV, ...TREE_SHAKING, ...PRODUCTION, ...env },
     quiet: true,
   });
 }

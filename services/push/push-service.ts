@@ -5,7 +5,7 @@ import { newId } from '../ids';
 import { notifier } from './notifier';
 import type { PushService } from './push-types';
 import { claimArrivals, newestUnread } from './unread';
-import { keyOf, useCache } from '../live/cache';
+import { type CacheEntry, keyOf, useCache } from '../live/cache';
 import type { Source } from '../live/source';
 import { watch } from '../live/subscriptions';
 import { callServer } from '../server';
@@ -32,9 +32,12 @@ export const pushService: PushService = {
     const source: Source = { collection: 'notifications', ...newestUnread(accountId) };
     const key = keyOf(source);
     handlers.add(handler);
+    const report = (entry: CacheEntry | undefined): void => {
+      if (entry) handOut(accountId, entry.records as InboxNotification[]).catch(console.warn);
+    };
+    report(useCache.getState()[key]);
     const stopReporting = useCache.subscribe(({ [key]: entry }, before) => {
-      if (entry && entry !== before[key])
-        handOut(accountId, entry.records as InboxNotification[]).catch(console.warn);
+      if (entry !== before[key]) report(entry);
     });
     const stopWatching = watch(source);
     return () => {

@@ -84,7 +84,7 @@ test('an admin reads health answers, and uploads, opens and deletes an invoice',
   const { page } = phone;
   const member = await addNewcomer();
   await signForms(member, { answers: { spine: { yes: true, note: 'Bel fıtığı' } } });
-  await phone.signIn(await addUser('admin'), `/members/${member.id}`);
+  await phone.signIn(await addUser('admin'), `/members/${member.id}?view=documents`);
 
   await phone.button('Health answers, 1 question answered yes').click();
   await expect(phone.text('Bel fıtığı')).toBeVisible();

@@ -40,8 +40,8 @@ test(
     await phone.signIn(instructor, `/classes/${session.id}`);
     await expect(phone.page.getByRole('group')).toContainText([
       /Ada Yalçın/,
-      /Yağmur Er.*No\. 1 in line/,
-      /Berk Acar.*No\. 2 in line/,
+      /Yağmur Er.*No\. 1 in line/s,
+      /Berk Acar.*No\. 2 in line/s,
     ]);
     await phone.button('Approve').first().click();
     await expect(phone.page.getByRole('alert')).toHaveText('No sessions or seats');

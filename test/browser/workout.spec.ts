@@ -60,6 +60,7 @@ test('a workout resumes after a reload, and the time away is not counted', async
   await phone.page.reload();
   await expect(phone.text('Movement 2 of 2')).toBeVisible();
   await phone.button('Pause and leave').click();
+  await phone.tab('Programs').click();
   await phone.button('Resume day 1').click();
   await phone.button('Previous movement').click();
   await expect(phone.button('Undo set 2')).toBeVisible();
@@ -108,6 +109,7 @@ test('a workout done offline survives a restart and arrives once', async ({ phon
 
   await phone.goOnline();
   await expect(unsent).toBeHidden();
+  await expect.poll(() => logsOf(member)).toHaveLength(1);
   await phone.page.reload();
   await expect(phone.role('heading', '1 workout')).toBeVisible();
   expect(await logsOf(member)).toMatchObject([{ completedSets: 1 }]);

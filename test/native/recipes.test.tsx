@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import * as Picker from 'expo-image-picker';
 import { useKeepAwake } from 'expo-keep-awake';
@@ -13,17 +13,12 @@ import { keepPicture, keptPictureUri, sendKeptPicture } from '@/services/media/k
 import { mediaStore } from '@/services/media/media-store';
 
 import { backEnd } from './support/fake-back-end';
-import { openApp, profile, settle } from './support/open-app';
+import { openApp, press, profile } from './support/open-app';
 import { fileOnDevice } from '../support/file-system';
 import { sampleRecipe } from '../support/recipes';
 
 const records = { recipes: [sampleRecipe({ imageUrl: 'studio/recipes/porridge/one' })] };
 const MEAL_PHOTO = 'users/me/meals/lunch/one';
-
-async function press(label) {
-  fireEvent.press(await screen.findByLabelText(label));
-  await settle();
-}
 
 afterEach(() => jest.clearAllMocks());
 

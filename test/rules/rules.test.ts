@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import {
   assertFails,
   assertSucceeds,
@@ -5,12 +7,10 @@ import {
 } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 
-import { assembleRules } from '@/scripts/lib/rules';
-
 import { ACTORS, OPERATIONS } from './row';
 import { partsIn } from '../support/tables';
 
-const rules = assembleRules();
+const rules = readFileSync('firestore.rules', 'utf8');
 const rows = partsIn('test/rules/rows').flat();
 const ROLES = { owner: 'member', otherMember: 'member', instructor: 'instructor', admin: 'admin' };
 

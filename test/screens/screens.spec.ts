@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import sortBy from 'lodash/sortBy';
 
 import { LOGINS } from '@/dev/logins';
 
@@ -30,7 +31,10 @@ async function settle(phone) {
 /** Each demo login signs in once; its later pictures start from that browser's storage. */
 const sessions = {};
 
-for (const { name, as, path, prepare } of partsIn('test/screens/catalogue').flat()) {
+// Pictures that make a user of their own come last, so that the admin's lists show the demo studio.
+const shots = sortBy(partsIn('test/screens/catalogue').flat(), ({ as }) => as instanceof Function);
+
+for (const { name, as, path, prepare } of shots) {
   test(name, async ({ openPhone, viewport }, { project }) => {
     const phone = await openPhone({ storageState: sessions[as] });
     const { page } = phone;

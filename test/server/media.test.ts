@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { request } from 'node:http';
 
+import { Query } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 
 import { MAX_CARD_BYTES } from '@/domain/media/limits';
@@ -226,7 +227,7 @@ describe('nothing is left behind', () => {
 
   test('a write that fails after its chunks is never served, and is swept', async () => {
     const folder = studioFolder('recipes', uniqueId());
-    jest.spyOn(db, 'runTransaction').mockRejectedValueOnce(new Error('cut'));
+    jest.spyOn(Query.prototype, 'get').mockRejectedValueOnce(new Error('cut'));
     await expect(storeFile(`${folder}/file`, 'picture', photo)).rejects.toThrow('cut');
     const [file] = await filesIn(folder);
     expect(await chunksLeftOf(file)).toBe(2);

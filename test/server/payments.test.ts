@@ -46,6 +46,7 @@ test('a double tap records one payment, the rest settles it, and a reversal open
   await Promise.all(times(2, () => pay(1000.5, paymentId)));
   expect(await first()).toMatchObject({ paidAmount: 100_050, paidAt: null });
 
+  await expect(pay(1200, paymentId)).rejects.toThrow('alreadySaved');
   await expect(pay(2332.85)).rejects.toThrow('paymentTooLarge');
   await expect(pay(1, uniqueId(), day(1))).rejects.toThrow('paymentInFuture');
   await pay(2332.84);

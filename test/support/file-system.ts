@@ -31,6 +31,11 @@ export class File extends Entry {
   get size() {
     return fs.statSync(this.path).size;
   }
+  get contentUri() {
+    return `content://${this.path}`;
+  }
+  write = (content) => fs.writeFileSync(this.path, content);
+  move = (destination) => fs.promises.rename(this.path, destination.path);
   copy = (destination) => fs.promises.copyFile(this.path, destination.path);
 
   async upload(url, { httpMethod, headers, onProgress }) {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Gone } from '@/components/patterns/empty-state';
 import { Loaded } from '@/components/patterns/loaded';
+import { Notice } from '@/components/patterns/notice';
 import { Row, RowGroup } from '@/components/patterns/rows';
 import { Screen } from '@/components/patterns/screen';
 import { Button } from '@/components/primitives/button';
@@ -59,6 +60,10 @@ function useStanding(classId: string): Live<Standing | null> {
   });
 }
 
+function isOpen({ startsAt, status }: ClassSession, now: Date): boolean {
+  return status === 'scheduled' && startsAt > now;
+}
+
 function wishFor({ instructorId, startsAt }: ClassSession, weeksLater: number): Wish {
   return {
     instructorId,
@@ -97,6 +102,9 @@ function Details({
     <>
       <ClassHero session={session} />
       {booking && <BookingNotice booking={booking} />}
+      {!booking && isOpen(session, now) && (
+        <Notice message={t(seatsLeft(session) > 0 ? 'howToAsk' : 'howTheLineWorks')} />
+      )}
       <RowGroup>
         {badge && <Row icon={mdiTicketConfirmation} title={t('yourPlace')} badge={badge} />}
         {booking?.status === 'booked' && session.startsAt > now && (
@@ -126,7 +134,7 @@ export function ClassDetailScreen(): ReactElement {
   const [wish, setWish] = useState<Wish>();
 
   const mainAction = ({ session, booking, request }: Standing): ReactNode => {
-    if (session.startsAt <= now || session.status === 'cancelled') return null;
+    if (!isOpen(session, now)) return null;
     if (request) return <WithdrawButton request={request} />;
     if (booking && holdsSeat(booking))
       return booking.status === 'booked' && <CancelBookingButton booking={booking} />;

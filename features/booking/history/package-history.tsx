@@ -87,7 +87,7 @@ export function PackageHistory({
             {t('history.summary', { used: sold.usedSessions, total: sold.totalSessions })}
           </Text>
           <ProgressBar
-            value={sessionsLeftIn(sold)}
+            value={sold.usedSessions}
             total={sold.totalSessions}
             tone={expired ? 'muted' : 'brand'}
           />

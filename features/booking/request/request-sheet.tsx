@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -19,7 +19,7 @@ import { offerNotifications } from '@/services/push/permission';
 import { callServer } from '@/services/server';
 
 import { StudioContact } from '../studio-contact';
-import { useActivePackages } from '../use-bookings';
+import { useActivePackages, usePendingRequests } from '../use-bookings';
 import { useClassWords } from '../use-class-words';
 import { RequestTerms } from './request-terms';
 import { TimePicker } from './time-picker';
@@ -53,6 +53,15 @@ export function RequestSheet({
   const left = sessionsLeft(packages.data ?? [], useStudioToday());
   const payable = payingPackage(packages.data ?? [], draft.date) !== undefined;
 
+  // Trying again repeats the request; picking another time makes a new one.
+  const place = instructor && draft.instructors.data?.indexOf(instructor);
+  const requestId = `${sheetId}-${place}-${draft.date}-${draft.time?.replace(':', '')}`;
+  const finish = (): void => {
+    onClose();
+    showToast(t('sent', { name: instructor?.name ?? '' }));
+    void offerNotifications();
+  };
+
   const form = useSchemaForm({
     schema,
     defaults: { note: '' },
@@ -60,16 +69,20 @@ export function RequestSheet({
       if (!instructor || !opening) return;
       const { startsAt, session } = opening;
       await callServer('requestAppointment', {
-        // Trying again repeats the request; picking another time makes a new one.
-        requestId: `${sheetId}-${draft.instructors.data?.indexOf(instructor)}-${startsAt.getTime()}`,
+        requestId,
         target: session ? { classId: session.id } : { instructorId: instructor.id, startsAt },
         note,
       });
-      onClose();
-      showToast(t('sent', { name: instructor.name }));
-      void offerNotifications();
+      finish();
     },
   });
+
+  // The request may have arrived although its reply did not.
+  const arrived = usePendingRequests().data?.some(({ id }) => id === requestId);
+  const onArrival = useEffectEvent(finish);
+  useEffect(() => {
+    if (arrived) onArrival();
+  }, [arrived]);
 
   const body = (): ReactElement => {
     if (packages.data && left === 0) return <AskTheStudio message={t('noSessions')} />;

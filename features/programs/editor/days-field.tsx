@@ -1,6 +1,7 @@
 import { mdiContentCopy, mdiTrashCanOutline } from '@mdi/js';
+import get from 'lodash/get';
 import { type ReactElement, useCallback, useState } from 'react';
-import { type Control, get, useController, type UseFormGetValues } from 'react-hook-form';
+import { type Control, useController, type UseFormGetValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

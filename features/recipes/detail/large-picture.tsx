@@ -30,7 +30,7 @@ export function LargePicture({ recipe, height }: { recipe: Recipe; height: numbe
       </Touchable>
       {open && (
         <Overlay place="center" onDismiss={close} onClose={close}>
-          <View role="dialog" aria-modal aria-label={title} className="flex-1 bg-page">
+          <View role="dialog" aria-modal aria-label={title} className="flex-1 bg-lightbox">
             <RecipePicture
               recipe={recipe}
               size="full"

@@ -1,4 +1,5 @@
 import { mdiMessageReplyTextOutline } from '@mdi/js';
+import compact from 'lodash/compact';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,15 +28,16 @@ function useSummary(request: AppointmentRequest, session?: ClassSession | null):
   const seats = session
     ? `, ${t('seats', { taken: session.seatsTaken, capacity: session.capacity })}`
     : '';
-  const parts = [
+  const place =
+    session &&
+    session.line.length > seatsLeft(session) &&
+    t('booking:inLine', { place: session.line.indexOf(request.id) + 1 });
+  const lines = [
     words.when(request.preferredStart),
     words.title(request) + seats,
-    session &&
-      session.line.length > seatsLeft(session) &&
-      t('booking:inLine', { place: session.line.indexOf(request.id) + 1 }),
-    !isOwn && request.instructorName,
+    compact([place, !isOwn && request.instructorName]).join(' · '),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return compact(lines).join('\n');
 }
 
 export function WaitingRequestCard({

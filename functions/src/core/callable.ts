@@ -12,6 +12,8 @@ import type { ErrorCode } from '@/domain/error-codes';
 import { problemOf, Refusal } from '@/domain/refusal';
 import { FUNCTIONS_REGION } from '@/domain/region';
 
+import { required, type SIGNING_KEY } from './settings';
+
 const STATUS: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   signedOut: 'unauthenticated',
   forbidden: 'permission-denied',
@@ -21,12 +23,13 @@ const STATUS: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 
 /** A callable function whose refusals reach the app as error codes. */
 export function callable<Output>(
-  options: CallableOptions,
+  { secrets, ...options }: Omit<CallableOptions, 'secrets'> & { secrets: (typeof SIGNING_KEY)[] },
   handle: (request: CallableRequest<unknown>) => Promise<Output>,
 ): CallableFunction<unknown, Promise<Output>> {
   return onCall<unknown, Promise<Output>>(
-    { region: FUNCTIONS_REGION, ...options },
+    { region: FUNCTIONS_REGION, secrets, ...options },
     async (request) => {
+      secrets.forEach(required);
       try {
         return await handle(request);
       } catch (error) {

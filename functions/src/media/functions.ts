@@ -8,7 +8,7 @@ import { FUNCTIONS_REGION } from '@/domain/region';
 import { sendFile } from './download';
 import { removeOrphans } from './sweep';
 import { receiveFile } from './upload';
-import { SIGNING_KEY } from '../core/settings';
+import { required, SIGNING_KEY } from '../core/settings';
 
 const STATUS: Partial<Record<ErrorCode, number>> = {
   signedOut: 401,
@@ -27,6 +27,7 @@ export const media = onRequest(
     timeoutSeconds: 300,
   },
   async (request, response) => {
+    required(SIGNING_KEY);
     const path = request.path.slice(1);
     try {
       if (request.method === 'GET' || request.method === 'HEAD') {

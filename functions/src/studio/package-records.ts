@@ -1,6 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
+import isMatch from 'lodash/isMatch';
 
 import type { Collections } from '@/domain/collections';
+import { Refusal } from '@/domain/refusal';
 
 import { collection, readAll } from '../core/store';
 
@@ -11,4 +13,9 @@ export function ofPackage<Name extends 'bookings' | 'installments' | 'payments' 
   transaction: Transaction,
 ): Promise<Collections[Name][]> {
   return readAll(collection(name).where('packageId', '==', packageId), transaction);
+}
+
+/** A form that is edited after its reply was lost must not look as if the edit had been saved. */
+export function requireSame<Saved extends object>(saved: Saved, sentAgain: Partial<Saved>): void {
+  if (!isMatch(saved, sentAgain)) throw new Refusal('alreadySaved');
 }

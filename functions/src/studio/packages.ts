@@ -1,3 +1,5 @@
+import omit from 'lodash/omit';
+
 import { historyLine } from '@/domain/booking/history';
 import type { Package } from '@/domain/booking/records';
 import { Refusal } from '@/domain/refusal';
@@ -6,7 +8,7 @@ import { withTerms } from '@/domain/studio/packages';
 import { splitPrice } from '@/domain/studio/payment-plan';
 import { standingPayments, withPayments } from '@/domain/studio/payments';
 
-import { ofPackage } from './package-records';
+import { ofPackage, requireSame } from './package-records';
 import { db } from '../core/firebase';
 import type { Handler } from '../core/handlers';
 import { collection, read, readOrRefuse } from '../core/store';
@@ -16,7 +18,9 @@ export const sellPackage: Handler<'sellPackage'> = (sale, call) =>
     const { packageId, priceLira, installmentCount, firstDueDate, ...terms } = sale;
     const { memberId } = terms;
     const reference = collection('packages').doc(packageId);
-    if (await read(reference, transaction)) return;
+    const sentBefore = await read(reference, transaction);
+    if (sentBefore)
+      return requireSame(sentBefore, { ...omit(terms, 'usedSessions'), price: toKurus(priceLira) });
     const buyer = await readOrRefuse(collection('users').doc(memberId), transaction);
     if (buyer.role !== 'member') throw new Refusal('notAMember');
 

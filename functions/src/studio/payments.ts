@@ -9,7 +9,7 @@ import { displayName } from '@/domain/studio/people';
 import type { Payment } from '@/domain/studio/records';
 import { studioDate } from '@/domain/time/studio-time';
 
-import { ofPackage } from './package-records';
+import { ofPackage, requireSame } from './package-records';
 import { db } from '../core/firebase';
 import type { Handler } from '../core/handlers';
 import { collection, read, readOrRefuse } from '../core/store';
@@ -23,9 +23,10 @@ export const recordPayment: Handler<'recordPayment'> = (input, { caller, now }) 
     const installment = await readOrRefuse(reference, transaction);
     const { packageId, memberId } = installment;
     const earlier = await ofPackage('payments', packageId, transaction);
-    if (earlier.some(({ id }) => id === paymentId)) return;
-
     const amount = toKurus(input.amountLira);
+    const sentBefore = earlier.find(({ id }) => id === paymentId);
+    if (sentBefore) return requireSame(sentBefore, { amount, date, method });
+
     if (installment.paidAt) throw new Refusal('installmentAlreadyPaid');
     if (amount > amountOwed(installment)) throw new Refusal('paymentTooLarge');
 

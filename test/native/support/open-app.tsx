@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { Root } from '@/app/root';
@@ -28,6 +28,12 @@ export function profile(role = 'member', details = {}) {
 }
 
 export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+
+/** Presses the topmost control of that name. */
+export async function press(label) {
+  fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+  await settle();
+}
 
 /**
  * Starts the whole app at a link. `records` are Firestore's collections by name; `actions` answer
