@@ -15,7 +15,7 @@ interface FormProps {
   button?: Partial<ButtonProps>;
 }
 
-export function SubmitBar({ form, button }: FormProps): ReactElement {
+function SubmitBar({ form, button }: FormProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { problem } from '../refusal';
 import type { Answers, Question, Survey } from './records';
 
-export const LONGEST_ANSWER = 1000;
+const LONGEST_ANSWER = 1000;
 
 export function isOpen(survey: Pick<Survey, 'closesAt'>, now: Date): boolean {
   return now < survey.closesAt;

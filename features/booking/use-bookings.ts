@@ -14,10 +14,7 @@ const UPCOMING = 7;
 const RECENT = 6;
 
 /** The member's next few booked classes, soonest first. One earlier today may still be among them. */
-export function upcomingSearch(
-  memberId: string,
-  today: CalendarDate,
-): Required<Search<keyof Booking>> {
+function upcomingSearch(memberId: string, today: CalendarDate): Required<Search<keyof Booking>> {
   return {
     where: [
       ['memberId', '==', memberId],

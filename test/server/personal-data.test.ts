@@ -68,7 +68,10 @@ async function addLongTimeMember() {
   await signForms(member, { name: NAME, answers: { spine: { yes: true, note: 'Bel fıtığı' } } });
   const { id: packageId } = await addPackage(member);
   const instructor = await addInstructor('Selin Aksoy');
-  const [booked, asked] = [await addClass(instructor, '10:00', 2), await addClass(instructor, '12:00')];
+  const [booked, asked] = [
+    await addClass(instructor, '10:00', 2),
+    await addClass(instructor, '12:00'),
+  ];
   await callAs(admin, 'bookWeekly', { weeklyBookingId: 'weekly', memberId, classId: booked });
   await callAs(member, 'requestAppointment', {
     requestId: 'request',
@@ -174,7 +177,10 @@ describe('a long-time member', () => {
 
     await expect(auth.getUser(member.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
     for (const id of classIds)
-      expect(await read(collection('classSessions').doc(id))).toMatchObject({ seatsTaken: 0, line: [] });
+      expect(await read(collection('classSessions').doc(id))).toMatchObject({
+        seatsTaken: 0,
+        line: [],
+      });
   });
 });
 

@@ -9,6 +9,12 @@ import { attendanceIsOpen, holdsSeat } from '../states';
 import { requireManager, requireOwner } from './lookups';
 import { freeSeat, takeSeat } from './seats';
 
+/** A private session goes with its only booking, so its instructor must hear of it. */
+function tellIfTimeIsFreed(desk: Desk, booking: Booking): void {
+  const { isPrivate, instructorId: userId, classId } = booking;
+  if (isPrivate) desk.tell({ kind: 'scheduleCancelled', userId, classId, about: booking });
+}
+
 export async function cancelBooking(
   desk: Desk,
   { bookingId, acceptCharge }: BookingInput<'cancelBooking'>,
@@ -56,13 +62,7 @@ export async function removeBooking(
   const booking = await desk.require('bookings', bookingId);
   if (!holdsSeat(booking)) return;
   await cancelForStudio(desk, booking, reason);
-  if (booking.isPrivate)
-    desk.tell({
-      kind: 'scheduleCancelled',
-      userId: booking.instructorId,
-      classId: booking.classId,
-      about: booking,
-    });
+  tellIfTimeIsFreed(desk, booking);
 }
 
 export async function bookMember(
@@ -106,12 +106,6 @@ export async function releaseMember(desk: Desk, memberId: string): Promise<void>
   for (const booking of coming.filter(holdsSeat)) {
     const cancelled = await freeSeat(desk, booking, 'member');
     if (cancelsForFree(booking, desk.now)) await returnSession(desk, cancelled, 'cancelled');
-    if (booking.isPrivate)
-      desk.tell({
-        kind: 'scheduleCancelled',
-        userId: booking.instructorId,
-        classId: booking.classId,
-        about: booking,
-      });
+    tellIfTimeIsFreed(desk, booking);
   }
 }
