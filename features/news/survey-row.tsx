@@ -17,7 +17,7 @@ export function SurveyRow({
   const format = useFormat();
   const dates = useNewsDates();
   const now = useNow();
-  const roomForIcon = !useCramped() || !row.badge;
+  const roomForIcon = !useCramped();
   return (
     <Row
       {...row}

@@ -22,7 +22,8 @@ async function settle(phone) {
   await phone.page.waitForTimeout(250);
   await phone.page.waitForFunction(() =>
     [...document.images].every(
-      (image) => image.complete || !image.checkVisibility() || image.y > innerHeight,
+      (image) =>
+        image.complete || !image.checkVisibility() || image.y > innerHeight || image.x > innerWidth,
     ),
   );
   await phone.page.waitForTimeout(250);
