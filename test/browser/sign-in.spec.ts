@@ -76,6 +76,8 @@ test('offline, or with the mail server down, sign-in says so and keeps the addre
 
 test('an open app follows a demotion, and signs a deleted user out', async ({ phone }) => {
   const admin = await addUser('admin');
+  // The admin's first screen may still be asking the server when the role goes.
+  phone.expectError(/status of 403/);
   await phone.signIn(admin);
   await expect(phone.tab('Members')).toBeVisible();
 
