@@ -21,8 +21,10 @@ config.cacheVersion = JSON.stringify(
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const replacement = replacements[name];
+  // Phones take a package's CommonJS build, from which 7,000 unused icons cannot be shaken out.
+  const mainFields = name === '@mdi/js' ? ['module'] : context.mainFields;
   return context.resolveRequest(
-    context,
+    { ...context, mainFields },
     replacement ? path.resolve(__dirname, replacement) : name,
     platform,
   );

@@ -10,7 +10,11 @@ const TREE_SHAKING: Environment = {
 // Hermes ships no compiler for Linux on Arm.
 const BYTECODE = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
-const TARGETS = { web: ['-p', 'web'], phone: ['-p', 'ios', '-p', 'android', ...BYTECODE] };
+const TARGETS = {
+  web: ['-p', 'web'],
+  // With source maps beside it, the bytecode need not carry the debug tables itself.
+  phone: ['-p', 'ios', '-p', 'android', '--source-maps', ...BYTECODE],
+};
 
 export type AppTarget = keyof typeof TARGETS;
 
