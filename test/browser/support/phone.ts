@@ -7,6 +7,7 @@ import { collection } from '@/functions/src/core/store';
 import { en } from '@/localization/en';
 import { tr } from '@/localization/tr';
 
+import { followListeners } from './listeners';
 import { mailTo } from '../../support/emulators';
 
 const NETWORK_ERRORS =
@@ -35,6 +36,7 @@ export class Phone {
     });
     void i18n.init();
     this.t = i18n.t;
+    this.openListeners = followListeners(page);
   }
 
   async watch() {
