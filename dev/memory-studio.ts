@@ -9,7 +9,7 @@ export class MemoryStudio {
   readonly books = new Map<Book, Map<string, Identified>>();
   readonly events: (BookingEvent & { at: Date })[] = [];
 
-  private readonly archive: Archive = {
+  readonly archive: Archive = {
     get: async (book, id) => this.get(book, id),
     find: async (book, filters) => this.all(book).filter((record) => passes(record, filters)),
   };

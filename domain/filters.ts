@@ -2,6 +2,9 @@ type Operator = '==' | '<' | '<=' | '>' | '>=' | 'in' | 'array-contains';
 
 export type Filter<Field extends string = string> = [Field, Operator, unknown];
 
+/** The most values that Firestore takes in an `in` filter. */
+export const IDS_PER_QUERY = 30;
+
 const plain = (value: unknown): unknown => (value instanceof Date ? value.getTime() : value);
 
 const TESTS: Record<Operator, (value: never, wanted: never) => boolean> = {

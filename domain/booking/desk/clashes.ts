@@ -1,8 +1,11 @@
+import groupBy from 'lodash/groupBy';
+
 import { Refusal } from '../../refusal';
 import { studioDate, studioTime } from '../../time/studio-time';
 import type { Booking, ClassSession } from '../records';
 import type { Desk } from './desk';
 import { bookingsDuring, classesDuring } from './lookups';
+import { readAheadForMember } from './read-ahead';
 
 /** `08.01.2027 19:00`, which reads the same in both languages. */
 export function whenOf({ startsAt }: { startsAt: Date }): string {
@@ -21,6 +24,8 @@ export async function requireInstructorFree(desk: Desk, sessions: ClassSession[]
 }
 
 export async function requireMembersFree(desk: Desk, bookings: Booking[]): Promise<void> {
+  const byMember = Object.entries(groupBy(bookings, 'memberId'));
+  await Promise.all(byMember.map(([memberId, own]) => readAheadForMember(desk, memberId, own)));
   const overlapping = await Promise.all(
     bookings.map((booking) => bookingsDuring(desk, booking.memberId, booking)),
   );

@@ -11,6 +11,7 @@ import { callOff } from './classes';
 import type { Desk } from './desk';
 import { holdsSeat } from '../states';
 import { classesInScope, factsOf, isClosed, scheduledClasses, teachingInstructor } from './lookups';
+import { readAheadByClass } from './read-ahead';
 
 /** Carries a class's change to its bookings and requests, and gives back the seats that it holds. */
 async function passOn(desk: Desk, after: ClassSession, moved: boolean): Promise<Booking[]> {
@@ -47,6 +48,7 @@ async function changeClasses(
   const changed: ClassSession[] = [];
   const retimedSeats: Booking[] = [];
 
+  await readAheadByClass(desk, ['bookings', 'appointmentRequests'], sessions);
   for (const before of sessions) {
     const after = change(before);
     const moved = after.startsAt.getTime() !== before.startsAt.getTime();

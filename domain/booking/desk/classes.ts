@@ -16,6 +16,7 @@ import {
   scheduledClasses,
   teachingInstructor,
 } from './lookups';
+import { readAheadByClass } from './read-ahead';
 
 export async function createClass(
   desk: Desk,
@@ -73,6 +74,11 @@ export async function callOff(desk: Desk, session: ClassSession, reason: string)
   });
 }
 
+async function callOffAll(desk: Desk, sessions: ClassSession[], reason: string): Promise<void> {
+  await readAheadByClass(desk, ['bookings'], sessions);
+  for (const session of sessions) await callOff(desk, session, reason);
+}
+
 export async function cancelClass(
   desk: Desk,
   { classId, scope, reason }: BookingInput<'cancelClass'>,
@@ -81,9 +87,9 @@ export async function cancelClass(
   requireManager(desk, first);
   // Only an admin may hand back the sessions of a class that is over.
   if (desk.caller.role !== 'admin' && endOf(first) <= desk.now) throw new Refusal('timePassed');
-  for (const session of await classesInScope(desk, first, scope)) {
-    if (mayManage(desk.caller, session)) await callOff(desk, session, reason);
-  }
+  const sessions = await classesInScope(desk, first, scope);
+  const managed = sessions.filter((session) => mayManage(desk.caller, session));
+  await callOffAll(desk, managed, reason);
 }
 
 export async function closeStudio(
@@ -95,13 +101,8 @@ export async function closeStudio(
   const from = new Date(Math.max(studioInstant(date).getTime(), desk.now.getTime()));
 
   desk.put('closures', { id: date, date, reason });
-  for (const session of await scheduledClasses(
-    desk,
-    ['startsAt', '>=', from],
-    ['startsAt', '<', until],
-  )) {
-    await callOff(desk, session, reason);
-  }
+  const sessions = await scheduledClasses(desk, ['startsAt', '>=', from], ['startsAt', '<', until]);
+  await callOffAll(desk, sessions, reason);
   for (const request of await pendingRequests(
     desk,
     ['preferredStart', '>=', from],

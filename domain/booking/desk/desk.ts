@@ -57,6 +57,15 @@ export class Desk {
     ] as BookingCollections[B][];
   }
 
+  /** Reads once for many coming searches. `wide` must find all that they would. */
+  async readAhead(book: Book, wide: Filter[], searches: Filter[][]): Promise<void> {
+    const stored = await this.once([book, wide], () => this.archive.find(book, wide));
+    for (const filters of searches)
+      await this.once([book, filters], async () =>
+        stored.filter((record) => passes(record, filters)),
+      );
+  }
+
   put<B extends Book>(book: B, record: BookingCollections[B]): BookingCollections[B] {
     this.changed(book).set(record.id, record);
     return record;

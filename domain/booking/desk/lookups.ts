@@ -26,11 +26,19 @@ export function factsOf({
   return { instructorId, instructorName, title, type, durationMin, isPrivate };
 }
 
-function startingNear(span: TimeSpan): Filter<'startsAt'>[] {
+function startingNear(first: TimeSpan, last = first): Filter<'startsAt'>[] {
   return [
-    ['startsAt', '>', new Date(span.startsAt.getTime() - LONGEST_CLASS_MINUTES * MINUTE_MS)],
-    ['startsAt', '<', endOf(span)],
+    ['startsAt', '>', new Date(first.startsAt.getTime() - LONGEST_CLASS_MINUTES * MINUTE_MS)],
+    ['startsAt', '<', endOf(last)],
   ];
+}
+
+export function bookedNear(
+  memberId: string,
+  first: TimeSpan,
+  last = first,
+): Filter<keyof Booking>[] {
+  return [['memberId', '==', memberId], ...startingNear(first, last)];
 }
 
 export async function scheduledClasses(
@@ -61,7 +69,7 @@ export async function bookingsDuring(
   memberId: string,
   span: TimeSpan,
 ): Promise<Booking[]> {
-  const near = await desk.find('bookings', ['memberId', '==', memberId], ...startingNear(span));
+  const near = await desk.find('bookings', ...bookedNear(memberId, span));
   return near.filter((booking) => holdsSeat(booking) && overlaps(booking, span));
 }
 

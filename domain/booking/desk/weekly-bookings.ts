@@ -10,6 +10,7 @@ import { cancelForStudio } from './bookings';
 import type { Desk, Person } from './desk';
 import { holdsSeat } from '../states';
 import { classesInScope, isClosed } from './lookups';
+import { readAheadForMember } from './read-ahead';
 import { takeSeat } from './seats';
 
 async function trySeat(
@@ -41,9 +42,12 @@ export async function planWeeks(
   const first = await desk.require('classSessions', input.classId);
   if (!first.seriesId) throw new Refusal('notWeekly');
 
+  const sessions = await classesInScope(desk, first, 'following');
+  await readAheadForMember(desk, member.id, sessions);
+
   const plan: PlannedDate[] = [];
   let expected = studioDate(first.startsAt);
-  for (const session of await classesInScope(desk, first, 'following')) {
+  for (const session of sessions) {
     const date = studioDate(session.startsAt);
     for (; mondayOf(expected) <= mondayOf(date); expected = addDays(expected, 7)) {
       if (mondayOf(expected) === mondayOf(date)) continue;

@@ -3,6 +3,7 @@ import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 
 import { EXPIRY_WARNING_DAYS, FEW_SESSIONS } from '@/domain/booking/sessions';
+import { IDS_PER_QUERY } from '@/domain/filters';
 import { displayName } from '@/domain/studio/people';
 import { renewalsDue } from '@/domain/studio/renewals';
 import { addDays } from '@/domain/time/calendar-date';
@@ -12,8 +13,6 @@ import type { Handler } from '../core/handlers';
 import { collection, read, readAll } from '../core/store';
 
 const MOST_CANDIDATES = 100;
-/** Firestore's limit for an `in` filter. */
-const IDS_PER_QUERY = 30;
 
 export const listRenewals: Handler<'listRenewals'> = async (_input, { now }) => {
   const today = studioDate(now);
