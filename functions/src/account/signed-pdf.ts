@@ -8,6 +8,8 @@ import { PDF_WORDS } from './pdf-words';
 import { openPdf, type PdfWriter } from './pdf-writer';
 
 const SIGNATURE_BOX: [number, number] = [220, 110];
+const SIGNATURE_HEIGHT = SIGNATURE_BOX[1] + 90;
+const CONSENT_HEIGHT = 100;
 
 /** What the forms of one signing have in common. */
 export interface Signing extends Pick<FormSubmission, 'answers' | 'language' | 'signedAt'> {
@@ -55,11 +57,12 @@ const writeConsent: Part = (pdf, { language, noticeVersion }, { templates }) => 
   const words = PDF_WORDS[language];
   pdf.text(words.notice, 'heading');
   pdf.text(words.noticeShown(noticeVersion));
-  pdf.space(8);
+  // A signature alone on its page would not show what it signs.
+  pdf.space(8, CONSENT_HEIGHT + SIGNATURE_HEIGHT);
   pdf.text(words.consent, 'heading');
   writeSections(pdf, inLanguage(templates.health.consent, language));
   pdf.text(words.consentGiven, 'accent');
-  pdf.space(10, SIGNATURE_BOX[1] + 90);
+  pdf.space(10, SIGNATURE_HEIGHT);
 };
 
 const writeSignature: Part = (pdf, { language, signedAt }, { member, signature }) => {
