@@ -38,7 +38,7 @@ export function Diary({ date, children }: PropsWithChildren<{ date: CalendarDate
         <Loaded live={live} skeleton={[284, 74, 72]}>
           {(day) => (
             <>
-              <RingsCard day={day} />
+              <RingsCard goal={day.goal} totals={day.totals} />
               <WaterCard day={day} />
               <MealList meals={day.meals} onOpen={setEditing} />
               {day.meals.length === 0 && (

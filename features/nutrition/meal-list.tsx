@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
-import type { ReactElement } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/patterns/section';
@@ -16,7 +17,7 @@ interface MealListProps {
   onOpen: (meal: Meal) => void;
 }
 
-export function MealList({ meals, onOpen }: MealListProps): ReactElement[] {
+export const MealList = memo(function MealList({ meals, onOpen }: MealListProps): ReactElement[] {
   const { t } = useTranslation('nutrition');
   const format = useFormat();
   const byType = groupBy(meals, 'mealType');
@@ -35,4 +36,4 @@ export function MealList({ meals, onOpen }: MealListProps): ReactElement[] {
       </Section>
     );
   });
-}
+}, isEqual);

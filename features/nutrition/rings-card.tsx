@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,6 +13,8 @@ import { type Macro, MACROS, type Nutrients } from '@/domain/nutrition/records';
 import { useFormat } from '@/localization/use-format';
 
 import type { NutritionDay } from './use-nutrition-day';
+
+type Eaten = Pick<NutritionDay, 'goal' | 'totals'>;
 
 const TONES: Record<keyof Nutrients, Tone> = {
   kcal: 'clay',
@@ -33,7 +36,7 @@ interface Reading {
   spoken: string;
 }
 
-function useReading(day: NutritionDay, nutrient: keyof Nutrients): Reading {
+function useReading(day: Eaten, nutrient: keyof Nutrients): Reading {
   const { t } = useTranslation('nutrition');
   const format = useFormat();
   const withUnit = (amount: number): string =>
@@ -56,7 +59,7 @@ function useReading(day: NutritionDay, nutrient: keyof Nutrients): Reading {
   };
 }
 
-function CalorieRing({ day }: { day: NutritionDay }): ReactElement {
+function CalorieRing({ day }: { day: Eaten }): ReactElement {
   const { ring, eaten, goal, balance, spoken } = useReading(day, 'kcal');
   return (
     <View accessible role="img" aria-label={spoken} className="items-center">
@@ -73,7 +76,7 @@ function CalorieRing({ day }: { day: NutritionDay }): ReactElement {
   );
 }
 
-function MacroRing({ day, macro }: { day: NutritionDay; macro: Macro }): ReactElement {
+function MacroRing({ day, macro }: { day: Eaten; macro: Macro }): ReactElement {
   const { t } = useTranslation('nutrition');
   const { ring, eaten, goal, isOver, balance, spoken } = useReading(day, macro);
   const cramped = useCramped();
@@ -92,7 +95,7 @@ function MacroRing({ day, macro }: { day: NutritionDay; macro: Macro }): ReactEl
   );
 }
 
-export function RingsCard({ day }: { day: NutritionDay }): ReactElement {
+export const RingsCard = memo(function RingsCard(day: Eaten): ReactElement {
   return (
     <Card flush className="gap-2 px-2 py-3.5">
       <CalorieRing day={day} />
@@ -103,4 +106,4 @@ export function RingsCard({ day }: { day: NutritionDay }): ReactElement {
       </View>
     </Card>
   );
-}
+}, isEqual);
