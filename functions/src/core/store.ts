@@ -1,8 +1,9 @@
-import type {
-  CollectionReference,
-  DocumentReference,
-  Query,
-  Transaction,
+import {
+  type CollectionReference,
+  type DocumentReference,
+  GrpcStatus,
+  type Query,
+  type Transaction,
 } from 'firebase-admin/firestore';
 
 import type { CollectionName, Collections } from '@/domain/collections';
@@ -21,11 +22,17 @@ export function collection<Name extends CollectionName>(
   });
 }
 
+/** A read may hear of its transaction's lost lock only as "closed", which the SDK would not retry. */
+function asAbort(error: Error): never {
+  const isClosed = error.message.includes('Transaction is invalid or closed');
+  throw isClosed ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
+
 export async function read<T>(
   reference: DocumentReference<T>,
   transaction?: Transaction,
 ): Promise<T | undefined> {
-  return (await (transaction ? transaction.get(reference) : reference.get())).data();
+  return (await (transaction ? transaction.get(reference).catch(asAbort) : reference.get())).data();
 }
 
 export async function readOrRefuse<T>(
@@ -38,7 +45,7 @@ export async function readOrRefuse<T>(
 }
 
 export async function readAll<T>(query: Query<T>, transaction?: Transaction): Promise<T[]> {
-  const snapshot = await (transaction ? transaction.get(query) : query.get());
+  const snapshot = await (transaction ? transaction.get(query).catch(asAbort) : query.get());
   return snapshot.docs.map((document) => document.data());
 }
 
