@@ -25,6 +25,16 @@ export const [admin] = people('admin', 'defne');
 export const members = people('member', 'elif', 'mert', 'ece');
 export const instructors = people('instructor', 'selin', 'deniz');
 
+export const MAT = {
+  title: 'Mat',
+  type: 'pilates',
+  instructorId: 'selin',
+  date: '2027-03-02',
+  time: '19:00',
+  durationMin: 50,
+  capacity: 2,
+};
+
 export function instructorRecord({ id, name }, details = {}) {
   const workingHours = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({
     weekday,

@@ -1,4 +1,4 @@
-import { admin, instructors, members, smallStudio } from '@/test/support/memory-booking';
+import { admin, instructors, MAT, members, smallStudio } from '@/test/support/memory-booking';
 
 import { studioInstant, studioTime } from '../../time/studio-time';
 import { placeInLine } from '../states';
@@ -7,15 +7,6 @@ import { planWeeks } from './weekly-bookings';
 
 const [elif, mert, ece] = members;
 const [selin, deniz] = instructors;
-const MAT = {
-  title: 'Mat',
-  type: 'pilates',
-  instructorId: 'selin',
-  date: '2027-03-02',
-  time: '19:00',
-  durationMin: 50,
-  capacity: 2,
-};
 
 let studio;
 beforeEach(async () => {

@@ -1,28 +1,19 @@
-import { admin, smallStudio } from '@/test/support/memory-booking';
+import { admin, MAT, smallStudio } from '@/test/support/memory-booking';
 
-const MAT = {
-  classId: 'mat',
-  title: 'Mat',
-  type: 'pilates',
-  instructorId: 'selin',
-  date: '2027-03-02',
-  time: '19:00',
-  durationMin: 50,
-  capacity: 2,
-};
 const LAST_WEEK = '2028-02-22';
 
 let studio, searches;
 beforeEach(async () => {
   studio = smallStudio(60);
   studio.add('packages', { ...studio.get('packages', 'elif'), endDate: '2028-06-01' });
-  await studio.call(admin, 'createClass', { ...MAT, weeks: 52 });
+  await studio.call(admin, 'createClass', { ...MAT, classId: 'mat', weeks: 52 });
   searches = jest.spyOn(studio.archive, 'find');
 });
 
 const bookWeekly = () =>
   studio.call(admin, 'bookWeekly', { weeklyBookingId: 'weekly', memberId: 'elif', classId: 'mat' });
-const moveTo = (time) => studio.call(admin, 'updateClass', { ...MAT, time, scope: 'following' });
+const moveTo = (time) =>
+  studio.call(admin, 'updateClass', { ...MAT, classId: 'mat', time, scope: 'following' });
 const used = () => studio.get('packages', 'elif').usedSessions;
 
 async function bookYogaInLastWeek(time) {
