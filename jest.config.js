@@ -31,7 +31,8 @@ const onPhone = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 120_000,
+  // On a cold cache the first test of each phone platform compiles the whole app.
+  testTimeout: 300_000,
   projects: [
     {
       ...inNode,

@@ -38,8 +38,7 @@ async function ensureStack(): Promise<unknown> {
 /** DENGE_BUILD=quick leaves out tree shaking; DENGE_BUILD=skip keeps the last build. */
 async function buildForBrowser(): Promise<void> {
   if (process.env.DENGE_BUILD === 'skip') return;
-  const quick = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '0', EXPO_UNSTABLE_TREE_SHAKING: '0' };
-  await buildWebApp(stack, process.env.DENGE_BUILD === 'quick' ? quick : {});
+  await buildWebApp(stack, { shake: process.env.DENGE_BUILD !== 'quick' });
 }
 
 async function inBrowser(...playwrightArgs: string[]): Promise<void> {
@@ -57,26 +56,35 @@ async function step(name: string, work: () => Promise<unknown>): Promise<void> {
   console.log(`✓ ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
 }
 
+async function buildApps(): Promise<void> {
+  await step('Web build', () => buildWebApp(stack, { minify: false }));
+  await step('iOS and Android bundles', () =>
+    exportApp('phone', '.local/test/phone', { env: SAMPLE_PROJECT }),
+  );
+}
+
+async function checkSource(): Promise<void> {
+  await step('Format, lint and types', () =>
+    Promise.all([
+      npx('prettier', '--check', '.'),
+      npx('eslint', '--max-warnings', '0'),
+      npx('tsc', '--noEmit'),
+    ]),
+  );
+  await step('Unit and component tests', () =>
+    npx('jest', '--selectProjects', 'unit', 'ios', 'android'),
+  );
+  await step('Emulators and Chromium', () =>
+    Promise.all([ensureStack(), installChromiumIfMissing()]),
+  );
+  await step('Rules and server tests', emulatorTests);
+}
+
 const TASKS: Record<string, () => Promise<unknown>> = {
   async all() {
-    await step('Format, lint and types', () =>
-      Promise.all([
-        npx('prettier', '--check', '.'),
-        npx('eslint', '--max-warnings', '0'),
-        npx('tsc', '--noEmit'),
-      ]),
-    );
-    await step('Unit and component tests', () =>
-      npx('jest', '--selectProjects', 'unit', 'ios', 'android'),
-    );
-    await step('Emulators, Chromium and the web build', () =>
-      Promise.all([ensureStack(), installChromiumIfMissing(), buildWebApp(stack)]),
-    );
-    await step('Rules and server tests', emulatorTests);
+    // Each keeps about one core busy.
+    await Promise.all([buildApps(), checkSource()]);
     await step('Browser tests', () => npx('playwright', 'test', '--project=browser*'));
-    await step('iOS and Android bundles', () =>
-      exportApp('phone', '.local/test/phone', SAMPLE_PROJECT),
-    );
     await step('Release checks', () => npx('jest', '--runInBand', '--selectProjects', 'release'));
   },
   browser: () => inBrowser('--project=browser*'),

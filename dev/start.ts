@@ -73,7 +73,10 @@ mainWithStack(async () => {
   requireJava();
   const prebuilt = !flags.watch && !flags.phone;
   console.log('Starting Denge. The first run takes a few minutes…');
-  const [{ stopped }] = await Promise.all([startStudio(), prebuilt && buildWebApp(stack)]);
+  const [{ stopped }] = await Promise.all([
+    startStudio(),
+    prebuilt && buildWebApp(stack, { shake: false }),
+  ]);
   if (prebuilt) await serveWebApp(stack);
 
   console.log(`

@@ -4,8 +4,8 @@ import path from 'node:path';
 
 import sirv from 'sirv';
 
-import { exportApp } from '@/scripts/lib/export-app';
-import { type Environment, run } from '@/scripts/lib/run';
+import { exportApp, type ExportOptions } from '@/scripts/lib/export-app';
+import { run } from '@/scripts/lib/run';
 
 import { type EmulatorOptions, startEmulators } from './emulators';
 import type { Ports } from './ports';
@@ -18,8 +18,8 @@ export async function startBackEnd(options: EmulatorOptions): Promise<{ stopped:
   return startEmulators(options);
 }
 
-export function buildWebApp({ folder }: EmulatorOptions, env: Environment = {}): Promise<void> {
-  return exportApp('web', path.join(folder, 'web'), { ...LOCAL_APP_ENV, ...env });
+export function buildWebApp({ folder }: EmulatorOptions, options: ExportOptions): Promise<void> {
+  return exportApp('web', path.join(folder, 'web'), { env: LOCAL_APP_ENV, ...options });
 }
 
 export async function serveWebApp({ folder, ports }: EmulatorOptions): Promise<void> {

@@ -1,11 +1,15 @@
+import { availableParallelism } from 'node:os';
+
 import { type Environment, run } from './run';
 
 export const EXPO_ENV: Environment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-const TREE_SHAKING: Environment = {
-  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-  EXPO_UNSTABLE_TREE_SHAKING: '1',
-};
+export interface ExportOptions {
+  env?: Environment;
+  /** Tree shaking takes minutes on one core, and Metro cannot cache it. */
+  shake?: boolean;
+  minify?: boolean;
+}
 
 // Hermes ships no compiler for Linux on Arm.
 const BYTECODE = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
@@ -26,9 +30,19 @@ const PRODUCTION: Environment = {
   DENGE_PUSH_SERVICE: '',
 };
 
-export function exportApp(target: AppTarget, folder: string, env: Environment = {}): Promise<void> {
-  return run('npx', ['expo', 'export', ...TARGETS[target], '--output-dir', folder], {
-    env: { ...EXPO_ENV, ...TREE_SHAKING, ...PRODUCTION, ...env },
+export function exportApp(
+  target: AppTarget,
+  folder: string,
+  { env, shake = true, minify = true }: ExportOptions = {},
+): Promise<void> {
+  const args = [...TARGETS[target], '--max-workers', String(availableParallelism())];
+  if (!minify) args.push('--no-minify');
+  const treeShaking = {
+    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: String(shake),
+    EXPO_UNSTABLE_TREE_SHAKING: String(shake),
+  };
+  return run('npx', ['expo', 'export', ...args, '--output-dir', folder], {
+    env: { ...EXPO_ENV, ...treeShaking, ...PRODUCTION, ...env },
     quiet: true,
   });
 }

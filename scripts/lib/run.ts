@@ -5,7 +5,10 @@ export type Environment = Record<string, string | undefined>;
 /** A failure whose one-line message says all that is needed. */
 export class Stop extends Error {}
 
-/** Runs a command to its end. A quiet one shows its output only if it fails. */
+const exiting = new AbortController();
+process.once('exit', () => exiting.abort());
+
+/** Runs a command to its end, or to ours. A quiet one shows its output only if it fails. */
 export function run(
   command: string,
   args: string[],
@@ -13,6 +16,7 @@ export function run(
 ): Promise<void> {
   const child = spawn(command, args, {
     cwd: options.cwd,
+    signal: exiting.signal,
     env: { ...process.env, ...options.env },
     stdio: options.quiet ? ['ignore', 'pipe', 'pipe'] : 'inherit',
   });
