@@ -8,18 +8,12 @@ import {
   requireFreePorts,
   requireJava,
 } from './stack/requirements';
-import { TEST_PORTS } from './stack/settings';
+import { SAMPLE_PROJECT, TEST_PORTS } from './stack/settings';
 import { mainWithStack } from './stack/shutdown';
 import { buildWebApp, serveWebApp, startBackEnd } from './stack/stack';
 
 const stack: EmulatorOptions = { folder: '.local/test', ports: TEST_PORTS };
 const [task = 'all', ...args] = process.argv.slice(2);
-
-const SAMPLE_PROJECT = {
-  EXPO_PUBLIC_FIREBASE_API_KEY: 'sample',
-  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'sample-studio',
-  EXPO_PUBLIC_FIREBASE_APP_ID: 'sample',
-};
 
 const npx = (...command: string[]): Promise<void> => run('npx', command);
 
@@ -56,13 +50,6 @@ async function step(name: string, work: () => Promise<unknown>): Promise<void> {
   console.log(`✓ ${name} (${Math.round((Date.now() - started) / 1000)} s)`);
 }
 
-async function buildApps(): Promise<void> {
-  await step('Web build', () => buildWebApp(stack, { minify: false }));
-  await step('iOS and Android bundles', () =>
-    exportApp('phone', '.local/test/phone', { env: SAMPLE_PROJECT }),
-  );
-}
-
 async function checkSource(): Promise<void> {
   await step('Format, lint and types', () =>
     Promise.all([
@@ -74,16 +61,26 @@ async function checkSource(): Promise<void> {
   await step('Unit and component tests', () =>
     npx('jest', '--selectProjects', 'unit', 'ios', 'android'),
   );
-  await step('Emulators and Chromium', () =>
-    Promise.all([ensureStack(), installChromiumIfMissing()]),
+}
+
+async function checkBuilds(): Promise<void> {
+  await step('Web build and Chromium', () =>
+    Promise.all([buildWebApp(stack, { minify: false }), installChromiumIfMissing()]),
   );
-  await step('Rules and server tests', emulatorTests);
+  await step('Emulators', ensureStack);
+  await Promise.all([
+    step('Rules and server tests', emulatorTests),
+    step('iOS and Android bundles', () =>
+      exportApp('phone', '.local/test/phone', { env: SAMPLE_PROJECT, shake: false, minify: false }),
+    ),
+  ]);
 }
 
 const TASKS: Record<string, () => Promise<unknown>> = {
   async all() {
-    // Each keeps about one core busy.
-    await Promise.all([buildApps(), checkSource()]);
+    // Babel makes much short-lived garbage; with more room it is collected far less often.
+    process.env.NODE_OPTIONS ??= '--max-semi-space-size=128';
+    await Promise.all([checkSource(), checkBuilds()]);
     await step('Browser tests', () => npx('playwright', 'test', '--project=browser*'));
     await step('Release checks', () => npx('jest', '--runInBand', '--selectProjects', 'release'));
   },

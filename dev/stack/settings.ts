@@ -40,3 +40,10 @@ export function serverEnv(ports: Ports): Record<string, string> {
     METADATA_SERVER_DETECTION: 'none',
   };
 }
+
+/** For production builds that are only looked at. */
+export const SAMPLE_PROJECT = {
+  EXPO_PUBLIC_FIREBASE_API_KEY: 'sample',
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'sample-studio',
+  EXPO_PUBLIC_FIREBASE_APP_ID: 'sample',
+};

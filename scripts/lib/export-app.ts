@@ -8,16 +8,17 @@ export interface ExportOptions {
   env?: Environment;
   /** Tree shaking takes minutes on one core, and Metro cannot cache it. */
   shake?: boolean;
+  /** For phones this means bytecode. */
   minify?: boolean;
 }
 
 // Hermes ships no compiler for Linux on Arm.
-const BYTECODE = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+const LACKS_HERMES = process.platform === 'linux' && process.arch === 'arm64';
 
 const TARGETS = {
   web: ['-p', 'web'],
   // With source maps beside it, the bytecode need not carry the debug tables itself.
-  phone: ['-p', 'ios', '-p', 'android', '--source-maps', ...BYTECODE],
+  phone: ['-p', 'ios', '-p', 'android', '--source-maps'],
 };
 
 export type AppTarget = keyof typeof TARGETS;
@@ -37,6 +38,7 @@ export function exportApp(
 ): Promise<void> {
   const args = [...TARGETS[target], '--max-workers', String(availableParallelism())];
   if (!minify) args.push('--no-minify');
+  if (!minify || LACKS_HERMES) args.push('--no-bytecode');
   const treeShaking = {
     EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: String(shake),
     EXPO_UNSTABLE_TREE_SHAKING: String(shake),
