@@ -10,6 +10,7 @@ import { useServerAnswer } from '@/services/live/use-server-answer';
 export function useRenewals(): Live<RenewalList> {
   const today = useStudioToday();
   const latest = useCollection('sessionHistory', { orderBy: ['createdAt', 'desc'], limit: 1 });
-  const version = useIsFocused() && `${today} ${latest.data?.[0]?.id}`;
+  const isReady = useIsFocused() && Boolean(latest.data ?? latest.trouble);
+  const version = isReady ? `${today} ${latest.data?.[0]?.id}` : null;
   return useServerAnswer('listRenewals', {}, version);
 }

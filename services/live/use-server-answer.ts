@@ -19,7 +19,7 @@ onSignOut(() => useAnswers.setState({}, true));
 
 /**
  * What only the server can work out. The last answer shows while a new one is fetched, which
- * happens on mount and whenever `version` changes. A null input asks nothing.
+ * happens on mount and whenever `version` changes. A null input or version asks nothing.
  */
 export function useServerAnswer<Name extends ActionName>(
   action: Name,
@@ -34,7 +34,7 @@ export function useServerAnswer<Name extends ActionName>(
   const online = useOnline();
 
   useEffect(() => {
-    if (!question) return;
+    if (!question || version === null) return;
     let wanted = true;
     callServer(action, JSON.parse(question)).then(
       (data) => {
