@@ -7,7 +7,7 @@ import { collection } from '@/functions/src/core/store';
 import { en } from '@/localization/en';
 import { tr } from '@/localization/tr';
 
-import { followListeners } from './listeners';
+import { ListenerTracker } from './listener-tracker';
 import { mailTo } from '../../support/emulators';
 
 const NETWORK_ERRORS =
@@ -36,7 +36,7 @@ export class Phone {
     });
     void i18n.init();
     this.t = i18n.t;
-    this.openListeners = followListeners(page);
+    this.listenerTracker = new ListenerTracker(page);
   }
 
   async watch() {
