@@ -10,7 +10,7 @@ import { requireInstructorFree, requireMembersFree, whenOf } from './clashes';
 import { callOff } from './classes';
 import type { Desk } from './desk';
 import { holdsSeat } from '../states';
-import { classesInScope, factsOf, isClosed, scheduledClasses, teachingInstructor } from './lookups';
+import { classesInScope, factsOf, scheduledClasses, teachingInstructor } from './lookups';
 import { readAheadByClass } from './read-ahead';
 
 /** Carries a class's change to its bookings and requests, and gives back the seats that it holds. */
@@ -40,56 +40,71 @@ async function passOn(desk: Desk, after: ClassSession, moved: boolean): Promise<
   return seats;
 }
 
-async function changeClasses(
+interface ClassUpdate {
+  before: ClassSession;
+  after: ClassSession;
+}
+
+function isRescheduled({ before, after }: ClassUpdate): boolean {
+  return after.startsAt.getTime() !== before.startsAt.getTime();
+}
+
+/** False for a capacity-only update: bookings and requests store no copy of `capacity`. */
+function affectsBookings(update: ClassUpdate): boolean {
+  return isRescheduled(update) || !isEqual(factsOf(update.before), factsOf(update.after));
+}
+
+function validateClassUpdate(update: ClassUpdate, now: Date): void {
+  const { before, after } = update;
+  if (after.capacity < after.seatsTaken)
+    throw new Refusal('capacityBelowSeats', { taken: after.seatsTaken, when: whenOf(before) });
+  if (!isRescheduled(update)) return;
+  if (before.startsAt <= now) throw new Refusal('classStarted');
+  if (after.startsAt <= now) throw new Refusal('timePassed');
+}
+
+function notifyInstructors(desk: Desk, { before, after }: ClassUpdate): void {
+  const classId = after.id;
+  desk.tell({ kind: 'scheduleChanged', userId: after.instructorId, classId, about: after });
+  if (after.instructorId !== before.instructorId)
+    desk.tell({ kind: 'scheduleCancelled', userId: before.instructorId, classId, about: before });
+}
+
+async function applyClassUpdates(
   desk: Desk,
   sessions: ClassSession[],
-  change: (session: ClassSession) => ClassSession,
+  updateSession: (session: ClassSession) => ClassSession,
 ): Promise<void> {
-  const changed: ClassSession[] = [];
-  const retimedSeats: Booking[] = [];
+  const updates = sessions.map((before) => ({ before, after: updateSession(before) }));
+  const sessionsToPrefetch = updates.filter(affectsBookings).map(({ before }) => before);
+  await readAheadByClass(desk, ['bookings', 'appointmentRequests'], sessionsToPrefetch);
 
-  await readAheadByClass(desk, ['bookings', 'appointmentRequests'], sessions);
-  for (const before of sessions) {
-    const after = change(before);
-    const moved = after.startsAt.getTime() !== before.startsAt.getTime();
-    if (after.capacity < after.seatsTaken) {
-      throw new Refusal('capacityBelowSeats', { taken: after.seatsTaken, when: whenOf(before) });
-    }
-    if (moved && before.startsAt <= desk.now) throw new Refusal('classStarted');
-    if (moved && after.startsAt <= desk.now) throw new Refusal('timePassed');
-    if (moved && (await isClosed(desk, studioDate(after.startsAt)))) {
-      if (before === sessions[0]) throw new Refusal('studioClosed');
-      await callOff(
-        desk,
-        before,
-        (await desk.require('closures', studioDate(after.startsAt))).reason,
-      );
+  const sessionsToCheck: ClassSession[] = [];
+  const bookingsToCheck: Booking[] = [];
+  for (const [index, update] of updates.entries()) {
+    const { before, after } = update;
+    validateClassUpdate(update, desk.now);
+
+    const rescheduled = isRescheduled(update);
+    const closure = rescheduled && (await desk.get('closures', studioDate(after.startsAt)));
+    if (closure) {
+      if (index === 0) throw new Refusal('studioClosed');
+      await callOff(desk, before, closure.reason);
       continue;
     }
 
-    changed.push(desk.put('classSessions', after));
-    if (!moved && isEqual(factsOf(before), factsOf(after))) continue;
-    const seats = await passOn(desk, after, moved);
-    if (moved || after.durationMin > before.durationMin) retimedSeats.push(...seats);
-    desk.tell({
-      kind: 'scheduleChanged',
-      userId: after.instructorId,
-      classId: after.id,
-      about: after,
-    });
-    if (after.instructorId !== before.instructorId) {
-      desk.tell({
-        kind: 'scheduleCancelled',
-        userId: before.instructorId,
-        classId: before.id,
-        about: before,
-      });
-    }
+    desk.put('classSessions', after);
+    if (!affectsBookings(update)) continue;
+    const activeBookings = await passOn(desk, after, rescheduled);
+    notifyInstructors(desk, update);
+    sessionsToCheck.push(after);
+    if (rescheduled || after.durationMin > before.durationMin)
+      bookingsToCheck.push(...activeBookings);
   }
 
-  // Checked last: a series that moves by a week overlaps itself until all of it has moved.
-  await requireInstructorFree(desk, changed);
-  await requireMembersFree(desk, retimedSeats);
+  // Conflicts are checked last: a series shifted by a week overlaps itself until fully updated.
+  await requireInstructorFree(desk, sessionsToCheck);
+  await requireMembersFree(desk, bookingsToCheck);
 }
 
 export async function updateClass(
@@ -110,7 +125,7 @@ export async function updateClass(
   const daysLater = daysBetween(studioDate(first.startsAt), date);
   const newTime = time === studioTime(first.startsAt) ? undefined : time;
 
-  await changeClasses(desk, await classesInScope(desk, first, scope), (session) => ({
+  await applyClassUpdates(desk, await classesInScope(desk, first, scope), (session) => ({
     ...session,
     ...edits,
     startsAt: studioInstant(
@@ -133,5 +148,9 @@ export async function handOverClasses(
     input.toInstructorId,
   );
   const coming = await comingClassesOf(desk, input.fromInstructorId);
-  await changeClasses(desk, coming, (session) => ({ ...session, instructorId, instructorName }));
+  await applyClassUpdates(desk, coming, (session) => ({
+    ...session,
+    instructorId,
+    instructorName,
+  }));
 }

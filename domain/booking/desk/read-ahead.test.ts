@@ -39,6 +39,24 @@ describe('a series of 52 weeks', () => {
     expect(used()).toBe(0);
   });
 
+  test('needs only the series query for a capacity-only update', async () => {
+    await bookWeekly();
+    searches.mockClear();
+
+    const input = { ...MAT, classId: 'mat', capacity: 5, scope: 'following' };
+    await studio.call(admin, 'updateClass', input);
+
+    const queriedCollections = searches.mock.calls.map(([collectionName]) => collectionName);
+    expect(queriedCollections).toEqual(['classSessions']);
+  });
+
+  test('applies a capacity-only update to its last class', async () => {
+    const input = { ...MAT, classId: 'mat', capacity: 5, scope: 'following' };
+    await studio.call(admin, 'updateClass', input);
+
+    expect(studio.get('classSessions', `mat-${LAST_WEEK}`).capacity).toBe(5);
+  });
+
   test('is booked around a clash in its last week', async () => {
     await bookYogaInLastWeek('19:45');
     await bookWeekly();
