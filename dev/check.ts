@@ -32,7 +32,7 @@ async function ensureStack(): Promise<unknown> {
 /** DENGE_BUILD=quick leaves out tree shaking; DENGE_BUILD=skip keeps the last build. */
 async function buildForBrowser(): Promise<void> {
   if (process.env.DENGE_BUILD === 'skip') return;
-  await buildWebApp(stack, { shake: process.env.DENGE_BUILD !== 'quick' });
+  await buildWebApp(stack, { treeShake: process.env.DENGE_BUILD !== 'quick' });
 }
 
 async function inBrowser(...playwrightArgs: string[]): Promise<void> {
@@ -71,7 +71,12 @@ async function checkBuilds(): Promise<void> {
   await Promise.all([
     step('Rules and server tests', emulatorTests),
     step('iOS and Android bundles', () =>
-      exportApp('phone', '.local/test/phone', { env: SAMPLE_PROJECT, shake: false, minify: false }),
+      exportApp('phone', '.local/test/phone', {
+        env: SAMPLE_PROJECT,
+        treeShake: false,
+        minify: false,
+        bytecode: false,
+      }),
     ),
   ]);
 }

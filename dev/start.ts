@@ -75,7 +75,7 @@ mainWithStack(async () => {
   console.log('Starting Denge. The first run takes a few minutes…');
   const [{ stopped }] = await Promise.all([
     startStudio(),
-    prebuilt && buildWebApp(stack, { shake: false }),
+    prebuilt && buildWebApp(stack, { treeShake: false }),
   ]);
   if (prebuilt) await serveWebApp(stack);
 

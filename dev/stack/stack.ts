@@ -18,8 +18,12 @@ export async function startBackEnd(options: EmulatorOptions): Promise<{ stopped:
   return startEmulators(options);
 }
 
-export function buildWebApp({ folder }: EmulatorOptions, options: ExportOptions): Promise<void> {
-  return exportApp('web', path.join(folder, 'web'), { env: LOCAL_APP_ENV, ...options });
+export function buildWebApp(
+  stackOptions: EmulatorOptions,
+  exportOptions: Omit<ExportOptions, 'env'>,
+): Promise<void> {
+  const outputDirectory = path.join(stackOptions.folder, 'web');
+  return exportApp('web', outputDirectory, { ...exportOptions, env: LOCAL_APP_ENV });
 }
 
 export async function serveWebApp({ folder, ports }: EmulatorOptions): Promise<void> {

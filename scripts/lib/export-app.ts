@@ -7,9 +7,10 @@ export const EXPO_ENV: Environment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'
 export interface ExportOptions {
   env?: Environment;
   /** Tree shaking takes minutes on one core, and Metro cannot cache it. */
-  shake?: boolean;
-  /** For phones this means bytecode. */
+  treeShake?: boolean;
   minify?: boolean;
+  /** Compiles the `phone` target to Hermes bytecode. */
+  bytecode?: boolean;
 }
 
 // Hermes ships no compiler for Linux on Arm.
@@ -33,18 +34,18 @@ const PRODUCTION: Environment = {
 
 export function exportApp(
   target: AppTarget,
-  folder: string,
-  { env, shake = true, minify = true }: ExportOptions = {},
+  outputDirectory: string,
+  { env, treeShake = true, minify = true, bytecode = true }: ExportOptions = {},
 ): Promise<void> {
   const args = [...TARGETS[target], '--max-workers', String(availableParallelism())];
   if (!minify) args.push('--no-minify');
-  if (!minify || LACKS_HERMES) args.push('--no-bytecode');
-  const treeShaking = {
-    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: String(shake),
-    EXPO_UNSTABLE_TREE_SHAKING: String(shake),
+  if (!bytecode || LACKS_HERMES) args.push('--no-bytecode');
+  const treeShakingEnv = {
+    EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: String(treeShake),
+    EXPO_UNSTABLE_TREE_SHAKING: String(treeShake),
   };
-  return run('npx', ['expo', 'export', ...args, '--output-dir', folder], {
-    env: { ...EXPO_ENV, ...treeShaking, ...PRODUCTION, ...env },
+  return run('npx', ['expo', 'export', ...args, '--output-dir', outputDirectory], {
+    env: { ...EXPO_ENV, ...treeShakingEnv, ...PRODUCTION, ...env },
     quiet: true,
   });
 }
