@@ -11,7 +11,12 @@ export function cacheKey(accountId: string, ...parts: string[]): string {
   return storageKey('cache', accountId, ...parts);
 }
 
-function decode<T>(text: string | null): T | undefined {
+export function serializeValue(value: unknown): string {
+  return superjson.stringify(value);
+}
+
+/** Returns undefined if `text` is null or not valid SuperJSON. */
+export function deserializeValue<T>(text: string | null): T | undefined {
   try {
     return text === null ? undefined : superjson.parse<T>(text);
   } catch {
@@ -21,11 +26,15 @@ function decode<T>(text: string | null): T | undefined {
 
 /** The stored value, Dates included; undefined if there is none or it is corrupt. */
 export async function loadValue<T>(key: string): Promise<T | undefined> {
-  return decode<T>(await AsyncStorage.getItem(key));
+  return deserializeValue<T>(await AsyncStorage.getItem(key));
+}
+
+export function saveSerializedValue(key: string, text: string): Promise<void> {
+  return AsyncStorage.setItem(key, text);
 }
 
 export function saveValue(key: string, value: unknown): Promise<void> {
-  return AsyncStorage.setItem(key, superjson.stringify(value));
+  return saveSerializedValue(key, serializeValue(value));
 }
 
 export async function removeValues(keys: string[]): Promise<void> {
@@ -36,7 +45,13 @@ export async function keysUnder(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`${prefix}/`));
 }
 
+export async function loadSerializedValuesUnder(
+  prefix: string,
+): Promise<readonly [string, string | null][]> {
+  return AsyncStorage.multiGet(await keysUnder(prefix));
+}
+
 export async function loadValuesUnder<T>(prefix: string): Promise<[string, T | undefined][]> {
-  const entries = await AsyncStorage.multiGet(await keysUnder(prefix));
-  return entries.map(([key, text]) => [key, decode<T>(text)]);
+  const entries = await loadSerializedValuesUnder(prefix);
+  return entries.map(([key, text]) => [key, deserializeValue<T>(text)]);
 }

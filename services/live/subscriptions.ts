@@ -3,13 +3,13 @@ import { create } from 'zustand';
 
 import type { ErrorCode } from '@/domain/error-codes';
 
-import { keyOf, remember, useCache } from './cache';
+import { keyOf, setCacheEntry, useCache } from './cache';
 import type { Source } from './source';
 import { toRefusal } from '../firebase/errors';
 import { listen } from '../firebase/firestore';
 
-/** How long the server may stay silent before the screen says so. */
-const PATIENCE_MS = 12_000;
+/** A source is reported as unreachable after this long without a server snapshot. */
+const SNAPSHOT_TIMEOUT_MS = 12_000;
 /** Going straight back to a screen reuses its listener, and reads nothing again. */
 const LINGER_MS = 15_000;
 
@@ -30,33 +30,36 @@ function clearTrouble(key: string): void {
     useTroubles.setState((troubles) => omit(troubles, [key]), true);
 }
 
-function open(source: Source): () => void {
+function startListener(source: Source): () => void {
   const key = keyOf(source);
-  let silence: ReturnType<typeof setTimeout> | undefined;
-  const awaitServer = (): void => {
-    silence ??= setTimeout(() => useTroubles.setState({ [key]: 'unreachable' }), PATIENCE_MS);
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+  const startTimeout = (): void => {
+    timeoutId ??= setTimeout(
+      () => useTroubles.setState({ [key]: 'unreachable' }),
+      SNAPSHOT_TIMEOUT_MS,
+    );
   };
-  const stopWaiting = (): void => {
-    clearTimeout(silence);
-    silence = undefined;
+  const clearTimeoutAndError = (): void => {
+    clearTimeout(timeoutId);
+    timeoutId = undefined;
     clearTrouble(key);
   };
 
-  awaitServer();
-  const stopListening = listen(source, {
-    onOutOfTouch: awaitServer,
+  startTimeout();
+  const unsubscribe = listen(source, {
+    onOutOfTouch: startTimeout,
     onRecords(records) {
-      stopWaiting();
-      remember({ source, records, updatedAt: new Date() });
+      clearTimeoutAndError();
+      setCacheEntry({ source, records, updatedAt: new Date() });
     },
     onError(error) {
-      stopWaiting();
+      clearTimeoutAndError();
       useTroubles.setState({ [key]: toRefusal(error).code });
     },
   });
   return () => {
-    stopListening();
-    stopWaiting();
+    unsubscribe();
+    clearTimeoutAndError();
   };
 }
 
@@ -69,7 +72,11 @@ function close(key: string): void {
 /** Keeps a source's cache entry up to date. All who watch one source share one listener. */
 export function watch(source: Source): () => void {
   const key = keyOf(source);
-  const subscription = subscriptions.get(key) ?? { source, watchers: 0, stop: open(source) };
+  const subscription = subscriptions.get(key) ?? {
+    source,
+    watchers: 0,
+    stop: startListener(source),
+  };
   subscriptions.set(key, subscription);
   clearTimeout(subscription.closing);
   subscription.watchers += 1;
@@ -87,7 +94,7 @@ export function retryTroubled(): void {
     const subscription = subscriptions.get(key);
     if (!subscription) continue;
     subscription.stop();
-    subscription.stop = open(subscription.source);
+    subscription.stop = startListener(subscription.source);
   }
 }
 

@@ -6,7 +6,8 @@ import type { CollectionName, Collections } from '@/domain/collections';
 import type { Identified } from '@/domain/stored-record';
 
 import { useOnline } from '../connectivity';
-import { type CacheEntry, keyOf, useCache } from './cache';
+import { keyOf, useCache } from './cache';
+import type { CacheEntry } from './cache-storage';
 import { type Live, mapLive } from './live';
 import { type Search, type Source, withWrites } from './source';
 import { useTroubles, watch } from './subscriptions';

@@ -8,7 +8,7 @@ import { useConnectivity } from '../connectivity';
 import { Queue, type QueueState } from './queue';
 import { sendAs } from './send';
 import type { OutboxItem, Write } from './write';
-import { rememberWrite } from '../live/cache';
+import { applyWriteToCache } from '../live/cache';
 import { dropKeptPicture } from '../media/kept-pictures';
 import { loadValuesUnder, removeValues, saveValue, storageKey } from '../storage';
 
@@ -34,7 +34,7 @@ export function openOutbox(accountId: string): Promise<void> {
       lane.length > 0 ? saveValue(`${folder}/${key}`, lane) : removeValues([`${folder}/${key}`]),
     canSend: () => useConnectivity.getState().online,
     send: (item) => sendAs(accountId, item),
-    onDelivered: rememberWrite,
+    onDelivered: applyWriteToCache,
     onChange: (state) => useOutbox.setState(state),
   });
   return current.flush();
