@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { create } from 'zustand';
@@ -9,7 +9,7 @@ import { i18n } from '@/localization/i18n';
 import { Overlay } from './overlay';
 import { ScrollArea } from '../patterns/scroll-area';
 import { Button } from '../primitives/button';
-import { Rise } from '../primitives/rise';
+import { SlideInView } from '../primitives/slide-in-view';
 import { Text } from '../primitives/text';
 
 interface Question {
@@ -29,9 +29,13 @@ export function useIsAsking(): boolean {
   return useDialog(({ asked }) => asked !== undefined);
 }
 
-/** Asks, and resolves with whether the user went ahead. */
-export function confirm(question: Question): Promise<boolean> {
+function cancelPendingDialog(): void {
   useDialog.getState().asked?.answer(false);
+}
+
+/** Opens a dialog for `question`, and resolves to true if the user confirms. */
+export function confirm(question: Question): Promise<boolean> {
+  cancelPendingDialog();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
       useDialog.setState({ asked: undefined });
@@ -54,12 +58,14 @@ export function confirmDiscard(): Promise<boolean> {
 export function DialogHost(): ReactElement | null {
   const { t } = useTranslation();
   const asked = useDialog((state) => state.asked);
+  // The host unmounts on sign-out, and the next user must not see this user's dialog.
+  useEffect(() => cancelPendingDialog, []);
   if (!asked) return null;
 
   const decline = (): void => asked.answer(false);
   return (
     <Overlay place="center" onDismiss={decline} onClose={decline}>
-      <Rise distance={16} style={{ margin: GUTTER, flexShrink: 1 }}>
+      <SlideInView distance={16} style={{ margin: GUTTER, flexShrink: 1 }}>
         <View
           role="alertdialog"
           aria-modal
@@ -81,7 +87,7 @@ export function DialogHost(): ReactElement | null {
             <Button label={asked.cancelLabel ?? t('cancel')} variant="outline" onPress={decline} />
           </View>
         </View>
-      </Rise>
+      </SlideInView>
     </Overlay>
   );
 }

@@ -1,17 +1,18 @@
 import { mdiClose } from '@mdi/js';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '@/constants/tokens';
 
 import { confirmDiscard } from './dialog';
 import { Overlay } from './overlay';
+import { useSwipeDownToDismiss } from './use-swipe-down-to-dismiss';
 import { CrashBoundary } from '../patterns/crash-boundary';
 import { ScrollArea } from '../patterns/scroll-area';
 import { IconButton } from '../primitives/icon-button';
-import { Rise } from '../primitives/rise';
+import { SlideInView } from '../primitives/slide-in-view';
 import { Text } from '../primitives/text';
 
 export interface SheetProps {
@@ -39,29 +40,35 @@ export function Sheet({
   const dismiss = async (): Promise<void> => {
     if (!dirty || (await confirmDiscard())) onClose();
   };
+  const { responderProps, translateY } = useSwipeDownToDismiss(dismiss);
 
   return (
     <Overlay place="flex-end" onDismiss={dismiss} onClose={onClose}>
-      <Rise distance={80} style={{ flexShrink: 1, marginTop: insets.top + GUTTER }}>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          className="shrink rounded-t-sheet bg-page"
-          style={{ paddingBottom: Math.max(insets.bottom, GUTTER) }}
-        >
-          <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
-            <Text variant="figure" role="heading" numberOfLines={2} className="flex-1">
-              {title}
-            </Text>
-            <IconButton icon={mdiClose} label={t('close')} onPress={dismiss} />
+      <SlideInView distance={80} style={{ flexShrink: 1, marginTop: insets.top + GUTTER }}>
+        <Animated.View style={{ flexShrink: 1, transform: [{ translateY }] }}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            className="-mx-px shrink rounded-t-sheet border border-b-0 border-line bg-page"
+            style={{ paddingBottom: Math.max(insets.bottom, GUTTER) }}
+          >
+            <View {...responderProps} className="web:touch-none web:select-none">
+              <View className="mt-2 h-1 w-9 self-center rounded-full bg-muted opacity-40" />
+              <View className="flex-row items-center gap-3 px-5 pb-2 pt-1">
+                <Text variant="figure" role="heading" numberOfLines={2} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon={mdiClose} label={t('close')} onPress={dismiss} />
+              </View>
+            </View>
+            <CrashBoundary>
+              <ScrollArea>{children}</ScrollArea>
+              {footer && <View className="gap-3 px-5 pt-1">{footer}</View>}
+            </CrashBoundary>
           </View>
-          <CrashBoundary>
-            <ScrollArea>{children}</ScrollArea>
-            {footer && <View className="gap-3 px-5 pt-1">{footer}</View>}
-          </CrashBoundary>
-        </View>
-      </Rise>
+        </Animated.View>
+      </SlideInView>
     </Overlay>
   );
 }

@@ -1,7 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signInWithCustomToken } from 'firebase/auth';
 
-import { openApp, settle } from './support/open-app';
+import { useSession } from '@/services/session/session';
+
+import { openApp, press, settle } from './support/open-app';
+import { PEOPLE, sampleStudio } from './support/sample-studio';
 
 test('the code field takes the phone’s autofill, and six digits sign in without a tap', async () => {
   const verifySignInCode = jest.fn(() => ({ token: 'custom-token' }));
@@ -32,4 +35,15 @@ test('class names become native styles, with the theme’s colours', async () =>
     fontFamily: 'Manrope_800ExtraBold',
     fontSize: 32,
   });
+});
+
+test('an open confirmation dialog closes when the session ends', async () => {
+  await openApp({ user: PEOPLE.member, path: '/classes/mat', records: await sampleStudio() });
+  await press('Cancel booking');
+  expect(screen.getByLabelText('Keep my booking')).toBeOnTheScreen();
+
+  await act(async () => useSession.setState({ accountId: null }));
+  await settle();
+
+  expect(screen.queryByLabelText('Keep my booking')).toBeNull();
 });

@@ -1,22 +1,28 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform, type ViewStyle } from 'react-native';
 
-/** Slides and fades its children in, unless the user has asked for less motion. */
-export function Rise({
+/** Fades `children` in while sliding them up by `distance`, unless reduced motion is enabled. */
+export function SlideInView({
   distance,
   style,
   children,
 }: PropsWithChildren<{ distance: number; style?: ViewStyle }>): ReactElement {
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
+    let isMounted = true;
+    void AccessibilityInfo.isReduceMotionEnabled().then((isReduceMotionEnabled) => {
+      // The native driver throws when its view is no longer mounted.
+      if (!isMounted) return;
       Animated.timing(progress, {
         toValue: 1,
-        duration: reduced ? 0 : 200,
+        duration: isReduceMotionEnabled ? 0 : 200,
         easing: Easing.out(Easing.cubic),
         useNativeDriver: Platform.OS !== 'web',
-      }).start(),
-    );
+      }).start();
+    });
+    return () => {
+      isMounted = false;
+    };
   }, [progress]);
 
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [distance, 0] });
