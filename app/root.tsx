@@ -6,7 +6,7 @@ import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Platform, useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { KeyboardProvider } from '@/components/primitives/keyboard';
@@ -34,6 +34,12 @@ export function Root(): ReactElement | null {
   const theme = usePreferences((preferences) => preferences.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? systemScheme : theme;
+
+  // The keyboard, pickers and share sheet follow the native color scheme, not the app's palette.
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 
   useEffect(() => void prepared.then(() => setReady(true)), []);
   useEffect(() => {

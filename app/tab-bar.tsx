@@ -24,8 +24,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const name = route.name as keyof TabParams;
         const selected = index === state.index;
         const color = selected ? 'brand' : 'muted';
-        const open = (): void => {
+        const handlePress = (): void => {
           if (Platform.OS !== 'web') void selectionAsync();
+          // `useScrollToTop` listens for this event.
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
           navigation.navigate(name, route.params);
         };
         return (
@@ -34,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             label={t(`tabs.${name}`)}
             aria-selected={selected}
-            onPress={open}
+            onPress={handlePress}
             className={`min-h-[60px] min-w-12 grow items-center justify-center gap-0.5 ${state.routes.length < 5 ? 'basis-0' : ''}`}
           >
             <Icon icon={tabRoutes[name].icon} size={26} color={color} />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Page } from './page';
-import { ScrollArea } from './scroll-area';
+import { ScreenScrollArea } from './screen-scroll-area';
 import { IconButton } from '../primitives/icon-button';
 import { Text } from '../primitives/text';
 
@@ -64,7 +64,9 @@ export function Screen({
         </View>
         {pinned}
       </View>
-      <View className="flex-1">{scroll ? <ScrollArea>{children}</ScrollArea> : children}</View>
+      <View className="flex-1">
+        {scroll ? <ScreenScrollArea>{children}</ScreenScrollArea> : children}
+      </View>
       {footer && <View className="gap-3 px-5 pb-4 pt-2">{footer}</View>}
     </Page>
   );

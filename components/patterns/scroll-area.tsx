@@ -2,11 +2,19 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
+  type Ref,
   use,
   useCallback,
+  useImperativeHandle,
   useRef,
 } from 'react';
 import { type HostInstance, ScrollView, TextInput, View } from 'react-native';
+
+import { KEYBOARD_SCROLL_PROPS } from '../primitives/keyboard';
+
+export interface ScrollAreaHandle {
+  scrollToTop: () => void;
+}
 
 type Reveal = (target: HostInstance | null) => void;
 
@@ -23,27 +31,32 @@ export function useReveal(): Reveal {
 /** The scrolling body of a screen or a sheet, with the gutter and the gap between its children. */
 export function ScrollArea({
   locked = false,
+  ref,
   children,
-}: PropsWithChildren<{ locked?: boolean }>): ReactElement {
-  const scroller = useRef<ScrollView>(null);
+}: PropsWithChildren<{ locked?: boolean; ref?: Ref<ScrollAreaHandle> }>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scrollViewRef.current?.scrollTo({ y: 0 }),
+  }));
 
   const reveal = useCallback<Reveal>((target) => {
     if (!content.current || !target || !content.current.contains(target)) return;
     target.measureLayout(content.current, (_left, top, _width, height) => {
       const shown = viewport.current;
       if (top >= shown.top && top + height <= shown.top + shown.height) return;
-      scroller.current?.scrollTo({ y: Math.max(0, top - HEADROOM) });
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - HEADROOM) });
     });
   }, []);
 
   return (
     <ScrollView
-      ref={scroller}
+      {...KEYBOARD_SCROLL_PROPS}
+      ref={scrollViewRef}
       tabIndex={0}
       scrollEnabled={!locked}
-      keyboardShouldPersistTaps="handled"
       contentContainerClassName="grow"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {

@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { usePalette } from '../theme';
@@ -26,6 +27,7 @@ export function Input({
   className = '',
   ...props
 }: InputProps): ReactElement {
+  const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   const palette = usePalette();
   return (
@@ -37,6 +39,8 @@ export function Input({
         placeholderTextColor={palette.muted}
         maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         textAlignVertical={props.multiline ? 'top' : 'center'}
+        // The number pads of iOS have no return key; this label adds a button that closes them.
+        inputAccessoryViewButtonLabel={t('done')}
         {...props}
         onFocus={(event) => {
           setFocused(true);

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { RefusedWrites } from '@/components/outbox/refused-writes';
 import { EmptyState } from '@/components/patterns/empty-state';
 import { Loaded } from '@/components/patterns/loaded';
-import { ScrollArea } from '@/components/patterns/scroll-area';
+import { ScreenScrollArea } from '@/components/patterns/screen-scroll-area';
 import { Button } from '@/components/primitives/button';
 import type { Meal } from '@/domain/nutrition/records';
 import type { CalendarDate } from '@/domain/time/calendar-date';
@@ -32,7 +32,7 @@ export function Diary({ date, children }: PropsWithChildren<{ date: CalendarDate
 
   return (
     <>
-      <ScrollArea>
+      <ScreenScrollArea>
         {children}
         <RefusedWrites collections={['meals', 'waterEntries', 'nutritionGoals']} />
         <Loaded live={live} skeleton={[284, 74, 72]}>
@@ -52,7 +52,7 @@ export function Diary({ date, children }: PropsWithChildren<{ date: CalendarDate
             </>
           )}
         </Loaded>
-      </ScrollArea>
+      </ScreenScrollArea>
       <View className="px-5 pb-4 pt-2">
         <Button icon={mdiPlus} label={t('meal.add')} onPress={() => setAdding(true)} />
       </View>

@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { TouchableCard } from '@/components/primitives/card';
+import { KEYBOARD_SCROLL_PROPS } from '@/components/primitives/keyboard';
 import { Text } from '@/components/primitives/text';
 import { GAP, GUTTER } from '@/constants/tokens';
 import type { Recipe } from '@/domain/recipes/records';
@@ -53,8 +54,10 @@ interface RecipeGridProps {
 export function RecipeGrid({ recipes, savedIds, asked, empty }: RecipeGridProps): ReactElement {
   const list = useRef<FlashListRef<Recipe>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [asked]);
+  useScrollToTop(list);
   return (
     <FlashList
+      {...KEYBOARD_SCROLL_PROPS}
       ref={list}
       data={recipes}
       numColumns={2}
@@ -62,7 +65,6 @@ export function RecipeGrid({ recipes, savedIds, asked, empty }: RecipeGridProps)
       renderItem={({ item }) => <RecipeCard recipe={item} saved={savedIds.has(item.id)} />}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: GUTTER - GAP / 2 }}
     />
   );

@@ -11,6 +11,7 @@ import { Screen } from '@/components/patterns/screen';
 import { SearchField } from '@/components/patterns/search-field';
 import { Button } from '@/components/primitives/button';
 import { Card } from '@/components/primitives/card';
+import { KEYBOARD_SCROLL_PROPS } from '@/components/primitives/keyboard';
 import { GUTTER } from '@/constants/tokens';
 import type { Recipe } from '@/domain/recipes/records';
 import { useFormat } from '@/localization/use-format';
@@ -64,7 +65,7 @@ export function ManageRecipesScreen(): ReactElement {
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <RecipeRow recipe={item} />}
             maintainVisibleContentPosition={{ disabled: true }}
-            keyboardShouldPersistTaps="handled"
+            {...KEYBOARD_SCROLL_PROPS}
             contentContainerStyle={{ paddingHorizontal: GUTTER }}
             ListEmptyComponent={
               query ? (
