@@ -10,6 +10,7 @@ import { View } from 'react-native';
 
 import { useReveal } from '../patterns/scroll-area';
 import { Text } from '../primitives/text';
+import { useScreenReaderAnnouncement } from '../use-screen-reader-announcement';
 
 export interface BoundFieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -40,6 +41,7 @@ export function Field({
   const view = useRef<View>(null);
   const reveal = useReveal();
   useImperativeHandle(ref, () => ({ focus: () => reveal(view.current) }));
+  useScreenReaderAnnouncement(error && label ? `${label}: ${error}` : error);
 
   const note = error ?? hint;
   return (

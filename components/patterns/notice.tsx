@@ -8,6 +8,7 @@ import { Icon, type IconPath } from '../primitives/icon';
 import { Text } from '../primitives/text';
 import { Touchable } from '../primitives/touchable';
 import { usePalette } from '../theme';
+import { useScreenReaderAnnouncement } from '../use-screen-reader-announcement';
 
 interface NoticeProps {
   /** With no message there is no notice. */
@@ -24,18 +25,16 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement | null {
   const palette = usePalette();
+  const isError = tone === 'danger';
+  useScreenReaderAnnouncement(isError ? message : undefined);
   if (!message) return null;
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isError ? 'alert' : undefined}
       className="flex-row items-center gap-2.5 rounded-2xl px-3.5"
       style={{ backgroundColor: palette[`${tone}-tint`] }}
     >
-      <Icon
-        icon={icon ?? (tone === 'danger' ? mdiAlertCircle : mdiInformation)}
-        size={18}
-        color={tone}
-      />
+      <Icon icon={icon ?? (isError ? mdiAlertCircle : mdiInformation)} size={18} color={tone} />
       <Text variant="caption" color={tone} className="flex-1 py-3">
         {message}
       </Text>

@@ -1,9 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
-import { Appearance, ScrollView } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Appearance, ScrollView } from 'react-native';
 
+import { Refusal } from '@/domain/refusal';
 import { setPreferences } from '@/services/preferences';
 
 import { openApp, press } from './support/open-app';
+import { PEOPLE, sampleStudio } from './support/sample-studio';
 import { sampleRecipe } from '../support/recipes';
 
 async function selectTheme(label) {
@@ -48,4 +50,34 @@ test('dragging the recipe grid dismisses the keyboard', async () => {
     .filter(({ props }) => !props.horizontal);
 
   expect(verticalScrollViews.map(({ props }) => props.keyboardDismissMode)).toEqual(['on-drag']);
+});
+
+test('the screen reader announces a field error with its label', async () => {
+  await openApp({ path: '/nutrition/goals' });
+  fireEvent.changeText(screen.getByLabelText('Protein'), 'lots');
+
+  await press('Save');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Protein: .*number/),
+    { queue: true },
+  );
+});
+
+test('the screen reader announces a failed submission', async () => {
+  const requestAppointment = () => Promise.reject(new Refusal('offline'));
+  await openApp({
+    user: PEOPLE.member,
+    records: await sampleStudio(),
+    actions: { requestAppointment },
+  });
+  await press('Request appointment');
+  await press('12:00');
+
+  await press(/^Request .*12:00$/);
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    expect.stringContaining('offline'),
+    { queue: true },
+  );
 });
