@@ -41,7 +41,7 @@ export function StatTile({
         <Text variant={cramped ? 'heading' : 'figure'} numberOfLines={1} adjustsFontSizeToFit>
           {figure}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
           {caption}
         </Text>
       </View>

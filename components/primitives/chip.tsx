@@ -30,9 +30,14 @@ export function Chip({
       role={role}
       aria-checked={selected}
       onPress={onPress}
-      className={`min-h-11 min-w-11 max-w-full items-center justify-center rounded-full border px-4 ${surface} ${className}`}
+      className={`min-h-11 min-w-11 max-w-full items-center justify-center rounded-full border px-4 py-1 ${surface} ${className}`}
     >
-      <Text variant="label" color={selected ? 'on-brand' : 'ink'} numberOfLines={1}>
+      <Text
+        variant="label"
+        color={selected ? 'on-brand' : 'ink'}
+        numberOfLines={2}
+        className="text-center"
+      >
         {label}
       </Text>
     </Touchable>
