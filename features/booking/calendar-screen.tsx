@@ -81,7 +81,7 @@ export function CalendarScreen(): ReactElement {
       )}
       {requesting && (
         <RequestSheet
-          wish={day.date > today ? { from: day.date } : {}}
+          initialSelection={day.date > today ? { from: day.date } : {}}
           onClose={() => setRequesting(false)}
         />
       )}

@@ -9,6 +9,10 @@ import { shareAsync } from 'expo-sharing';
 import { BackHandler, Platform } from 'react-native';
 import SignatureCanvas from 'react-native-signature-canvas';
 
+import { weekOf } from '@/domain/time/calendar-date';
+import { studioDate } from '@/domain/time/studio-time';
+import { useCache } from '@/services/live/cache';
+
 import { openApp, press, settle } from './support/open-app';
 import { PEOPLE, sampleStudio } from './support/sample-studio';
 
@@ -29,6 +33,19 @@ test('Back closes the request sheet, and a request takes three taps', async () =
   await press('12:00');
   await press(/^Request .*12:00$/);
   expect(requestAppointment.mock.calls).toMatchObject([[{ target: { instructorId: 'selin' } }]]);
+});
+
+test('selecting a time starts no new query when the request sheet opened on next week', async () => {
+  const getQueryKeys = () => Object.keys(useCache.getState());
+  const records = await sampleStudio();
+  for (const instructor of records.instructors) instructor.daysOff = weekOf(studioDate(new Date()));
+  await openApp({ user: PEOPLE.member, records });
+  await press('Request appointment');
+  const initialQueryKeys = getQueryKeys();
+
+  await press('12:00');
+
+  expect(getQueryKeys()).toEqual(initialQueryKeys);
 });
 
 test('a class goes to the phone’s calendar, and a link that no app takes gets a toast', async () => {

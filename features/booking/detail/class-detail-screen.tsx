@@ -24,7 +24,7 @@ import { useProfile } from '@/services/session/profile';
 
 import { ClassHero } from '../class-hero';
 import { RequestSheet } from '../request/request-sheet';
-import type { Wish } from '../request/use-request-draft';
+import type { RequestSelection } from '../request/use-request-draft';
 import { StudioContact } from '../studio-contact';
 import { usePendingRequests } from '../use-bookings';
 import { useClassWords } from '../use-class-words';
@@ -64,7 +64,10 @@ function isOpen({ startsAt, status }: ClassSession, now: Date): boolean {
   return status === 'scheduled' && startsAt > now;
 }
 
-function wishFor({ instructorId, startsAt }: ClassSession, weeksLater: number): Wish {
+function getRequestSelection(
+  { instructorId, startsAt }: ClassSession,
+  weeksLater: number,
+): RequestSelection {
   return {
     instructorId,
     date: addDays(studioDate(startsAt), 7 * weeksLater),
@@ -74,10 +77,10 @@ function wishFor({ instructorId, startsAt }: ClassSession, weeksLater: number): 
 
 function Details({
   standing: { session, booking, request },
-  onWish,
+  onRequest,
 }: {
   standing: Standing;
-  onWish: (wish: Wish) => void;
+  onRequest: (selection: RequestSelection) => void;
 }): ReactElement {
   const { t } = useTranslation('booking', { keyPrefix: 'detail' });
   const words = useClassWords();
@@ -119,7 +122,7 @@ function Details({
           icon={mdiCalendarRefresh}
           tone="clay"
           title={t('nextWeek')}
-          onPress={() => onWish(wishFor(session, Math.max(1, weeksSince)))}
+          onPress={() => onRequest(getRequestSelection(session, Math.max(1, weeksSince)))}
         />
       </RowGroup>
       <StudioContact />
@@ -131,7 +134,7 @@ export function ClassDetailScreen(): ReactElement {
   const { t } = useTranslation('booking', { keyPrefix: 'detail' });
   const live = useStanding(useParams<'ClassDetail'>().classId);
   const now = useNow();
-  const [wish, setWish] = useState<Wish>();
+  const [requestSelection, setRequestSelection] = useState<RequestSelection>();
 
   const mainAction = ({ session, booking, request }: Standing): ReactNode => {
     if (!isOpen(session, now)) return null;
@@ -142,7 +145,7 @@ export function ClassDetailScreen(): ReactElement {
     return (
       <Button
         label={t(seatsLeft(session) > 0 ? 'askForSeat' : 'waitInLine')}
-        onPress={() => setWish(wishFor(session, 0))}
+        onPress={() => setRequestSelection(getRequestSelection(session, 0))}
       />
     );
   };
@@ -150,9 +153,16 @@ export function ClassDetailScreen(): ReactElement {
   return (
     <Screen title={t('title')} footer={live.data && mainAction(live.data)}>
       <Loaded live={live} skeleton={[160, 180]}>
-        {(standing) => (standing ? <Details standing={standing} onWish={setWish} /> : <Gone />)}
+        {(standing) =>
+          standing ? <Details standing={standing} onRequest={setRequestSelection} /> : <Gone />
+        }
       </Loaded>
-      {wish && <RequestSheet wish={wish} onClose={() => setWish(undefined)} />}
+      {requestSelection && (
+        <RequestSheet
+          initialSelection={requestSelection}
+          onClose={() => setRequestSelection(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ import { useActivePackages, usePendingRequests } from '../use-bookings';
 import { useClassWords } from '../use-class-words';
 import { RequestTerms } from './request-terms';
 import { TimePicker } from './time-picker';
-import { useRequestDraft, type Wish } from './use-request-draft';
+import { type RequestSelection, useRequestDraft } from './use-request-draft';
 
 const schema = z.object({ note: requestNoteSchema });
 
@@ -37,25 +37,25 @@ function AskTheStudio({ message }: { message: string }): ReactElement {
 }
 
 export function RequestSheet({
-  wish = {},
+  initialSelection = {},
   onClose,
 }: {
-  wish?: Wish;
+  initialSelection?: RequestSelection;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('booking', { keyPrefix: 'request' });
   const format = useFormat();
   const words = useClassWords();
   const sheetId = useNewId();
-  const draft = useRequestDraft(wish);
+  const draft = useRequestDraft(initialSelection);
   const { instructor, opening } = draft;
   const packages = useActivePackages();
   const left = sessionsLeft(packages.data ?? [], useStudioToday());
   const payable = payingPackage(packages.data ?? [], draft.date) !== undefined;
 
   // Trying again repeats the request; picking another time makes a new one.
-  const place = instructor && draft.instructors.data?.indexOf(instructor);
-  const requestId = `${sheetId}-${place}-${draft.date}-${draft.time?.replace(':', '')}`;
+  const instructorIndex = instructor && draft.instructors.data?.indexOf(instructor);
+  const requestId = `${sheetId}-${instructorIndex}-${draft.date}-${draft.time?.replace(':', '')}`;
   const finish = (): void => {
     onClose();
     showToast(t('sent', { name: instructor?.name ?? '' }));

@@ -1,4 +1,6 @@
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
+import unionBy from 'lodash/unionBy';
 import { useState } from 'react';
 
 import { type Opening, openingsOn, usualInstructor } from '@/domain/booking/openings';
@@ -11,8 +13,8 @@ import { combineLive, type Live, mapLive } from '@/services/live/live';
 import { usePendingRequests, useRecentBookings, useWeekBookings } from '../use-bookings';
 import { useClosures, useInstructors, useWeekClasses } from '../use-timetable';
 
-/** What the member has picked so far. Whatever is missing is chosen for them. */
-export interface Wish {
+/** The member's current selection. A missing field gets a default. */
+export interface RequestSelection {
   instructorId?: string;
   /** With no `date`, the first day with a free time from here on. */
   from?: CalendarDate;
@@ -29,59 +31,59 @@ export interface RequestDraft {
   openings: Live<Opening[]>;
   time: ClockTime | undefined;
   opening: Opening | undefined;
-  change: (wish: Wish) => void;
+  change: (selection: RequestSelection) => void;
 }
 
-export function useRequestDraft(initial: Wish): RequestDraft {
+export function useRequestDraft(initialSelection: RequestSelection): RequestDraft {
   const now = useNow();
   const today = useStudioToday();
-  const [wish, setWish] = useState(initial);
+  const [selection, setSelection] = useState(initialSelection);
 
-  const known = combineLive({ all: useInstructors(), recent: useRecentBookings() });
-  const instructors = mapLive(known, ({ all, recent }) => {
-    const firstId = initial.instructorId ?? usualInstructor(all, recent)?.id;
+  const instructorData = combineLive({ all: useInstructors(), recent: useRecentBookings() });
+  const instructors = mapLive(instructorData, ({ all, recent }) => {
+    const firstId = initialSelection.instructorId ?? usualInstructor(all, recent)?.id;
     return sortBy(all, ({ id }) => id !== firstId);
   });
   const instructor =
-    instructors.data?.find(({ id }) => id === wish.instructorId) ?? instructors.data?.[0];
+    instructors.data?.find(({ id }) => id === selection.instructorId) ?? instructors.data?.[0];
 
-  // Two weeks are read, so that on a Sunday night the sheet can start on Monday.
-  const start = wish.date ?? wish.from ?? today;
-  const weekLater = addDays(start, 7);
-  const diary = combineLive({
-    classes: useWeekClasses(start, ['instructorId', '==', instructor?.id ?? '']),
-    laterClasses: useWeekClasses(weekLater, ['instructorId', '==', instructor?.id ?? '']),
-    bookings: useWeekBookings(start),
-    laterBookings: useWeekBookings(weekLater),
+  // Until a date is selected, next week is loaded too, because this week may have no free time left.
+  const selectedDate = selection.date ?? selection.from;
+  const startDate = selectedDate ?? today;
+  const endDate = selectedDate ?? addDays(today, 7);
+  const schedule = combineLive({
+    startWeekClasses: useWeekClasses(startDate, ['instructorId', '==', instructor?.id ?? '']),
+    endWeekClasses: useWeekClasses(endDate, ['instructorId', '==', instructor?.id ?? '']),
+    startWeekBookings: useWeekBookings(startDate),
+    endWeekBookings: useWeekBookings(endDate),
     requests: usePendingRequests(),
     closures: useClosures(),
   });
-  const on = (date: CalendarDate): Opening[] => {
-    if (!diary.data || !instructor) return [];
-    const { classes, laterClasses, bookings, laterBookings, requests, closures } = diary.data;
+  const getOpenings = (date: CalendarDate): Opening[] => {
+    const { data } = schedule;
+    if (!data || !instructor) return [];
     return openingsOn(date, {
       instructor,
-      classes: [...classes, ...laterClasses],
-      bookings: [...bookings, ...laterBookings],
-      requests,
-      closedDates: closures.map((closure) => closure.date),
+      classes: unionBy(data.startWeekClasses, data.endWeekClasses, 'id'),
+      bookings: unionBy(data.startWeekBookings, data.endWeekBookings, 'id'),
+      requests: data.requests,
+      closedDates: data.closures.map((closure) => closure.date),
       now,
     });
   };
 
-  // A week that the member turned to stays on screen, even with nothing free in it.
-  const searched = wish.from ? weekOf(start) : [...weekOf(start), ...weekOf(weekLater)];
-  const openDates = searched.filter((candidate) => on(candidate).length > 0);
-  const date = wish.date ?? openDates.find((candidate) => candidate >= start) ?? start;
+  const loadedDates = union(weekOf(startDate), weekOf(endDate));
+  const openDates = loadedDates.filter((candidate) => getOpenings(candidate).length > 0);
+  const date = selection.date ?? openDates.find((candidate) => candidate >= startDate) ?? startDate;
 
   return {
     instructors,
     instructor,
     date,
     openDates,
-    openings: mapLive(diary, () => on(date)),
-    time: wish.time,
-    opening: on(date).find(({ startsAt }) => studioTime(startsAt) === wish.time),
-    change: (next) => setWish({ instructorId: instructor?.id, ...next }),
+    openings: mapLive(schedule, () => getOpenings(date)),
+    time: selection.time,
+    opening: getOpenings(date).find(({ startsAt }) => studioTime(startsAt) === selection.time),
+    change: (nextSelection) => setSelection({ instructorId: instructor?.id, ...nextSelection }),
   };
 }
