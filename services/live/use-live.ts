@@ -1,4 +1,3 @@
-import maxBy from 'lodash/maxBy';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -7,49 +6,42 @@ import type { Identified } from '@/domain/stored-record';
 
 import { useOnline } from '../connectivity';
 import { keyOf, useCache } from './cache';
-import type { CacheEntry } from './cache-storage';
+import { findFallbackEntry } from './fallback-entry';
 import { type Live, mapLive } from './live';
-import { type Search, type Source, withWrites } from './source';
+import { type Search, select, type Source, withWrites } from './source';
 import { useTroubles, watch } from './subscriptions';
 import { useOutbox } from '../outbox/outbox';
 
-const NONE: Identified[] = [];
+const NO_RECORDS: Identified[] = [];
 
-/** A record seen in a list opens at once from that list's entry, offline too. */
-function searchHolding(
-  entries: Record<string, CacheEntry>,
-  wanted: Source | null,
-): CacheEntry | undefined {
-  if (wanted?.id === undefined) return undefined;
-  const holding = Object.values(entries).filter(
-    ({ source, records }) =>
-      source.collection === wanted.collection && records.some(({ id }) => id === wanted.id),
-  );
-  return maxBy(holding, 'updatedAt');
-}
-
-function useSource<T extends Identified>(asked: Source | null): Live<T[]> {
-  const key = asked ? keyOf(asked) : '';
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- the key is the source, as text
-  const source = useMemo(() => asked, [key]);
+function useSource<T extends Identified>(requestedSource: Source | null): Live<T[]> {
+  const key = requestedSource ? keyOf(requestedSource) : '';
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `key` is the serialized `requestedSource`
+  const source = useMemo(() => requestedSource, [key]);
   useEffect(() => (source ? watch(source) : undefined), [source]);
 
   const online = useOnline();
-  const trouble = useTroubles((troubles) => troubles[key]);
-  const entry = useCache((entries) => entries[key] ?? searchHolding(entries, source));
-  const unsent = useOutbox(
+  const errorCode = useTroubles((errorCodes) => errorCodes[key]);
+  const exactEntry = useCache((entries) => entries[key]);
+  const fallbackEntry = useCache((entries) =>
+    source && !entries[key] ? findFallbackEntry(Object.values(entries), source) : undefined,
+  );
+  const pendingWrites = useOutbox(
     useShallow(({ items }) => items.filter((item) => item.collection === source?.collection)),
   );
-  const records = entry?.records;
-  const data = useMemo(
-    () => (source ? records && withWrites(source, records, unsent) : NONE),
-    [source, records, unsent],
-  );
+
+  const exactRecords = exactEntry?.records;
+  const fallbackRecords = fallbackEntry?.records;
+  const data = useMemo(() => {
+    if (!source) return NO_RECORDS;
+    const records = fallbackRecords ? select(source, fallbackRecords) : exactRecords;
+    return records && withWrites(source, records, pendingWrites);
+  }, [source, exactRecords, fallbackRecords, pendingWrites]);
 
   return {
     data: data as T[] | undefined,
-    trouble: online ? trouble : 'offline',
-    updatedAt: entry?.updatedAt,
+    trouble: online ? errorCode : 'offline',
+    updatedAt: (exactEntry ?? fallbackEntry)?.updatedAt,
   };
 }
 
