@@ -5,6 +5,9 @@ import { LOOPBACK, serverEnv, TEST_PORTS } from './dev/stack/settings';
 
 Object.assign(process.env, serverEnv(TEST_PORTS));
 
+/** The Firestore emulator can leave a listener stale when a write arrives while it reconnects. */
+const BROWSER_TEST_RETRIES = 1;
+
 export default defineConfig({
   // All tests share one studio, and some erase it.
   workers: 1,
@@ -30,8 +33,18 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'browser', testDir: 'test/browser', testIgnore: '*.alone.spec.ts' },
-    { name: 'browser-alone', testDir: 'test/browser', testMatch: '*.alone.spec.ts' },
+    {
+      name: 'browser',
+      testDir: 'test/browser',
+      testIgnore: '*.alone.spec.ts',
+      retries: BROWSER_TEST_RETRIES,
+    },
+    {
+      name: 'browser-alone',
+      testDir: 'test/browser',
+      testMatch: '*.alone.spec.ts',
+      retries: BROWSER_TEST_RETRIES,
+    },
     { name: 'bench', testDir: 'test/bench', timeout: 1_200_000 },
     { name: 'screens-light-en-390', testDir: 'test/screens' },
     {

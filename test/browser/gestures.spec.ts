@@ -3,28 +3,39 @@ import { LOGINS } from '@/dev/logins';
 import { expect, test } from './support/test';
 
 const TOUCH_STEP_COUNT = 6;
+const HEADER_CENTER_OFFSET = 36;
 
-async function swipeDown(locator, distance) {
-  const page = locator.page();
-  // A trial click waits until the element's opening animation has ended.
-  await locator.click({ trial: true });
-  const { x, y } = await locator.boundingBox();
-  const session = await page.context().newCDPSession(page);
+/** A sheet's opening animation ends when its bottom edge reaches the bottom of the viewport. */
+async function waitForOpeningAnimation(sheet) {
+  const getBottomEdge = async () => {
+    const { y, height } = await sheet.boundingBox();
+    return Math.round(y + height);
+  };
+  await expect.poll(getBottomEdge).toBe(sheet.page().viewportSize().height);
+}
+
+async function swipeHeaderDown(sheet, distance) {
+  const box = await sheet.boundingBox();
+  const x = box.x + box.width / 2;
+  const startY = box.y + HEADER_CENTER_OFFSET;
+  const session = await sheet.page().context().newCDPSession(sheet.page());
   const dispatchTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
 
-  await dispatchTouch('touchStart', [{ x, y }]);
+  await dispatchTouch('touchStart', [{ x, y: startY }]);
   for (let step = 1; step <= TOUCH_STEP_COUNT; step++)
-    await dispatchTouch('touchMove', [{ x, y: y + (distance * step) / TOUCH_STEP_COUNT }]);
+    await dispatchTouch('touchMove', [{ x, y: startY + (distance * step) / TOUCH_STEP_COUNT }]);
   await dispatchTouch('touchEnd', []);
 }
 
-test('a touch swipe down on the header closes the request sheet', async ({ openPhone }) => {
+test('a touch swipe down on the header closes a sheet', async ({ openPhone }) => {
   const phone = await openPhone({ hasTouch: true, isMobile: true });
-  await phone.signIn(LOGINS.member);
-  await phone.button('Request appointment').tap();
+  const sheet = phone.role('dialog', 'Theme');
+  await phone.signIn(LOGINS.member, '/settings');
+  await phone.button(/^Theme/).tap();
+  await waitForOpeningAnimation(sheet);
 
-  await swipeDown(phone.role('heading', 'Request appointment'), 150);
+  await swipeHeaderDown(sheet, 120);
 
-  await expect(phone.role('dialog', 'Request appointment')).toBeHidden();
+  await expect(sheet).toBeHidden();
 });

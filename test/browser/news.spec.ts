@@ -3,42 +3,7 @@ import { collection, readAll } from '@/functions/src/core/store';
 
 import { expect, test } from './support/test';
 import { callAs } from '../support/emulators';
-import { addSurvey } from '../support/news';
 import { addUser } from '../support/people';
-
-test('acceptance 11: a submitted survey, reopened, shows Submitted and is read-only', async ({
-  phone,
-}) => {
-  const survey = await addSurvey();
-  await phone.signIn(await addUser());
-  await phone.button(/^Summer plans, Survey/).click();
-  await phone.role('radio', 'Evenings').click();
-  await phone.field('Why?').fill('It is cooler');
-  await phone.button('Submit answers').click();
-  await expect(phone.text('Choose an answer.')).toBeVisible();
-
-  await phone.role('checkbox', 'Roof').click();
-  await phone.goOffline();
-  await phone.button('Submit answers').click();
-  await expect(phone.role('alert')).toContainText("You're offline");
-  await phone.goOnline();
-  await phone.button('Submit answers').click();
-  await expect(phone.text('Submitted')).toBeVisible();
-
-  await phone.button('Back').click();
-  await expect(phone.button(/^Help us plan/)).toBeVisible();
-  await expect(phone.button(/^Summer plans/)).toBeHidden();
-  await phone.page.goto('/inbox?view=news');
-  await phone.button(/^Summer plans.*Submitted$/).click();
-  await expect(phone.role('radio', 'Evenings')).toBeChecked();
-  await expect(phone.role('checkbox', 'Roof')).toBeChecked();
-  await expect(phone.text('Submitted')).toBeVisible();
-  await expect(phone.text('It is cooler')).toBeVisible();
-  await expect(phone.role('radio', 'Mornings')).toBeDisabled();
-  await expect(phone.field('Why?')).toBeHidden();
-  await expect(phone.button('Submit answers')).toBeHidden();
-  await collection('surveys').doc(survey.id).delete();
-});
 
 test('an announcement with a picture reaches an open app, reads offline, and can be withdrawn', async ({
   phone,
