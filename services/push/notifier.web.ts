@@ -5,7 +5,15 @@ const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
 const tapHandlers = new Set<(link: string) => void>();
 const shown: Notification[] = [];
-let timers: ReturnType<typeof setTimeout>[] = [];
+const dueTimesByTimerId = new Map<ReturnType<typeof setTimeout>, number>();
+
+function cancelTimersDueAfter(timestamp: number): void {
+  for (const [timerId, dueTime] of dueTimesByTimerId) {
+    if (dueTime <= timestamp) continue;
+    clearTimeout(timerId);
+    dueTimesByTimerId.delete(timerId);
+  }
+}
 
 function permission(): Permission {
   // Safari on an iPhone has no notifications for a page.
@@ -33,10 +41,14 @@ export const notifier: Notifier = {
 
   async schedule(messages, onDue) {
     const now = Date.now();
-    timers.forEach((timer) => clearTimeout(timer));
-    timers = messages
-      .filter(({ at }) => at.getTime() - now <= LONGEST_TIMER_MS)
-      .map((message) => setTimeout(() => onDue?.(message), message.at.getTime() - now));
+    // An overdue timer may not have fired yet after a system sleep, and `messages` omits it.
+    cancelTimersDueAfter(now);
+    for (const message of messages) {
+      const dueTime = message.at.getTime();
+      if (dueTime - now > LONGEST_TIMER_MS) continue;
+      const timerId = setTimeout(() => onDue?.(message), dueTime - now);
+      dueTimesByTimerId.set(timerId, dueTime);
+    }
   },
 
   onTap(handler) {
@@ -45,7 +57,7 @@ export const notifier: Notifier = {
   },
 
   async clear() {
-    await notifier.schedule([]);
+    cancelTimersDueAfter(-Infinity);
     shown.splice(0).forEach((notification) => notification.close());
   },
 };
